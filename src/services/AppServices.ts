@@ -1,0 +1,24 @@
+import type { DatePicker } from './DatePicker';
+import type { DeviceInfo } from './DeviceInfo';
+import type { FileUploader } from './FileUploader';
+import type { KeyValueStore } from './KeyValueStore';
+import type { LocationProvider } from './LocationProvider';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { SignatureStore } from './SignatureStore';
+import type { SplashScreen } from './SplashScreen';
+import type { TokenStore } from './TokenStore';
+
+/** The platform capabilities that the app depends on. The entry point supplies the implementations. */
+export interface AppServices {
+  /** The server's address without a trailing slash. The paths of openapi.yaml are appended to it. */
+  apiBaseUrl: string;
+  tokenStore: TokenStore;
+  keyValueStore: KeyValueStore;
+  locationProvider: LocationProvider;
+  signatureStore: SignatureStore;
+  fileUploader: FileUploader;
+  deviceInfo: DeviceInfo;
+  networkMonitor: NetworkMonitor;
+  splashScreen: SplashScreen;
+  DatePicker: DatePicker;
+}
