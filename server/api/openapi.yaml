@@ -1,0 +1,1554 @@
+openapi: 3.0.3
+info:
+  title: Gearproof API
+  version: 0.1.0
+  description: >-
+    Records PPE deliveries, returns and replacements. Staff means an admin or a technician of the
+    company. Accept-Language (en, pt-BR) selects the language of error messages. The optional
+    X-Device header is stored in the audit log.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [operations]
+      summary: Report that the process is running.
+      security: []
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Error' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [operations]
+      summary: Report that the database and the files directory are usable.
+      security: []
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Error' }
+  /auth/registration-codes:
+    post:
+      operationId: createRegistrationCode
+      tags: [auth]
+      summary: E-mail a 6-digit registration code.
+      description: >-
+        The response does not reveal whether the address is registered.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailInput' }
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Error' }
+  /auth/register:
+    post:
+      operationId: registerUser
+      tags: [auth]
+      summary: Create an account and sign in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RegistrationInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TokenPair' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/login:
+    post:
+      operationId: logIn
+      tags: [auth]
+      summary: Sign in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LoginInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TokenPair' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      tags: [auth]
+      summary: Exchange a refresh token for a new token pair.
+      description: >-
+        A refresh token stays valid until its successor is used, so a client that lost the
+        response can repeat the request. Presenting an older token revokes the session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshTokenInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TokenPair' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/logout:
+    post:
+      operationId: logOut
+      tags: [auth]
+      summary: Revoke the session of a refresh token.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshTokenInput' }
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Error' }
+  /auth/invitation-acceptances:
+    post:
+      operationId: acceptInvitation
+      tags: [auth]
+      summary: Join a company with an invitation code and sign in.
+      description: >-
+        An address that has an account supplies its password. Any other address supplies a name
+        and a new password.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InvitationAcceptanceInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TokenPair' }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags: [account]
+      summary: Read the signed-in user.
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies:
+    get:
+      operationId: listCompanies
+      tags: [companies]
+      summary: List the caller's companies with their units.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CompanyList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCompany
+      tags: [companies]
+      summary: Create a company; the caller becomes its admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CompanyInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Company' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: getCompany
+      tags: [companies]
+      summary: Read a company (any member).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Company' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateCompany
+      tags: [companies]
+      summary: Edit, archive or restore a company (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CompanyPatch' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Company' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/units:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    post:
+      operationId: createUnit
+      tags: [companies]
+      summary: Add a unit (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UnitInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Unit' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/units/{unitId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/UnitId' }
+    patch:
+      operationId: updateUnit
+      tags: [companies]
+      summary: Rename, archive or restore a unit (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UnitPatch' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Unit' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/invitations:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listInvitations
+      tags: [invitations]
+      summary: List unaccepted invitations (admin; technician for employee invitations).
+      parameters:
+        - { name: employeeId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createInvitation
+      tags: [invitations]
+      summary: E-mail an invitation code (admin; technician for employee invitations).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InvitationInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/invitations/{invitationId}/resend:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/InvitationId' }
+    post:
+      operationId: resendInvitation
+      tags: [invitations]
+      summary: E-mail a new code, which replaces the previous one.
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/invitations/{invitationId}/revoke:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/InvitationId' }
+    post:
+      operationId: revokeInvitation
+      tags: [invitations]
+      summary: Invalidate an invitation.
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/snapshot:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: getSnapshot
+      tags: [snapshot]
+      summary: Read the changes after a cursor (staff).
+      description: >-
+        Without a cursor the feed starts from the beginning. Without unitId it covers all units,
+        in a company of up to 5,000 employees.
+      parameters:
+        - { $ref: '#/components/parameters/UnitFilter' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SnapshotPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/employees:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listEmployees
+      tags: [employees]
+      summary: Search employees, ordered by name (staff).
+      parameters:
+        - { name: query, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/EmployeeStatus' } }
+        - { $ref: '#/components/parameters/UnitFilter' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EmployeeList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createEmployee
+      tags: [employees]
+      summary: Add an employee (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmployeeInput' }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Employee' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Employee' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/employees/{employeeId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/EmployeeId' }
+    get:
+      operationId: getEmployee
+      tags: [employees]
+      summary: Read an employee's PPE file (staff, or that employee).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeFile' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateEmployee
+      tags: [employees]
+      summary: Replace an employee's editable fields (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmployeeUpdate' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Employee' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/employees/{employeeId}/timeline:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/EmployeeId' }
+    get:
+      operationId: listTimelineEntries
+      tags: [employees]
+      summary: List an employee's history, newest first (staff, or that employee).
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimelineEntryList' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/employees/{employeeId}/status-changes:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/EmployeeId' }
+    post:
+      operationId: createStatusChange
+      tags: [employees]
+      summary: Change an employee's status, or schedule the change for a future date (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StatusChangeInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatusChange' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/employees/{employeeId}/status-changes/{statusChangeId}/void:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/EmployeeId' }
+      - { $ref: '#/components/parameters/StatusChangeId' }
+    post:
+      operationId: voidStatusChange
+      tags: [employees]
+      summary: Void the latest applied status change, or cancel a scheduled one (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VoidInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatusChange' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/ppe-items:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listPpeItems
+      tags: [catalog]
+      summary: List the catalog by name, archived items included (staff).
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeItemList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPpeItem
+      tags: [catalog]
+      summary: Add a catalog item (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PpeItemInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeItem' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/ppe-items/{ppeItemId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/PpeItemId' }
+    put:
+      operationId: updatePpeItem
+      tags: [catalog]
+      summary: Edit, archive or restore a catalog item (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PpeItemInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeItem' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    post:
+      operationId: createDelivery
+      tags: [deliveries]
+      summary: Record a delivery or a replacement (staff).
+      description: >-
+        confirmMethod onsite requires the multipart form with a signature. A repeated id with
+        different content answers 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeliveryInput' }
+          multipart/form-data:
+            schema:
+              type: object
+              required: [delivery, signature]
+              properties:
+                delivery: { $ref: '#/components/schemas/DeliveryInput' }
+                signature:
+                  {
+                    type: string,
+                    format: binary,
+                    description: 'PNG of at most 512 KB and 2000 × 2000 pixels.',
+                  }
+            encoding:
+              delivery: { contentType: application/json }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    get:
+      operationId: getDelivery
+      tags: [deliveries]
+      summary: Read a delivery (staff, or its employee).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/signature:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    get:
+      operationId: getDeliverySignature
+      tags: [deliveries]
+      summary: Download the signature image (staff, or its employee).
+      responses:
+        '200':
+          description: OK.
+          content:
+            image/png:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/void:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    post:
+      operationId: voidDelivery
+      tags: [deliveries]
+      summary: Void a delivery; the lines that it replaced are in use again (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VoidInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/returns:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    post:
+      operationId: createReturn
+      tags: [deliveries]
+      summary: Record the return of part or all of a line (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReturnInput' }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeReturn' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeReturn' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/returns/{returnId}/void:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/ReturnId' }
+    post:
+      operationId: voidReturn
+      tags: [deliveries]
+      summary: Void a return that is not part of a replacement (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VoidInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeReturn' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/alerts:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listAlerts
+      tags: [alerts]
+      summary: List alerts by due date (staff).
+      description: >-
+        state defaults to open. unitId filters replacement alerts; certificate alerts belong to
+        the whole company.
+      parameters:
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/AlertKind' } }
+        - { name: state, in: query, schema: { $ref: '#/components/schemas/AlertState' } }
+        - { name: urgency, in: query, schema: { $ref: '#/components/schemas/AlertUrgency' } }
+        - { $ref: '#/components/parameters/UnitFilter' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertList' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/alert-counts:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: getAlertCounts
+      tags: [alerts]
+      summary: Count open alerts (staff).
+      parameters:
+        - { $ref: '#/components/parameters/UnitFilter' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertCounts' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+  responses:
+    Error:
+      description: The request was refused and nothing was stored.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ApiError' }
+  parameters:
+    CompanyId:
+      { name: companyId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    UnitId: { name: unitId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    InvitationId:
+      { name: invitationId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    EmployeeId:
+      { name: employeeId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    StatusChangeId:
+      {
+        name: statusChangeId,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Id' },
+      }
+    PpeItemId:
+      { name: ppeItemId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    DeliveryId:
+      { name: deliveryId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    ReturnId:
+      { name: returnId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    UnitFilter: { name: unitId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+    Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 2000 } }
+    Limit:
+      { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 200, default: 50 } }
+  schemas:
+    Id:
+      {
+        type: string,
+        pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
+        description: A lowercase UUID.,
+      }
+    CalendarDate: { type: string, format: date }
+    Name: { type: string, minLength: 1, maxLength: 200 }
+    Note: { type: string, minLength: 1, maxLength: 2000 }
+    EmailAddress: { type: string, minLength: 3, maxLength: 254 }
+    Quantity: { type: integer, minimum: 1, maximum: 99 }
+    OneTimeCode: { type: string, pattern: '^[0-9]{6}$' }
+    LeadDays: { type: integer, minimum: 0, maximum: 365 }
+    Locale: { type: string, enum: [en, pt-BR] }
+    Role: { type: string, enum: [admin, technician, employee] }
+    EmployeeStatus: { type: string, enum: [active, on_leave, terminated] }
+    StatusChangeState: { type: string, enum: [scheduled, applied, cancelled, voided] }
+    PpeCategory:
+      { type: string, enum: [head, eyes, hearing, respiratory, hands, feet, body, fall, other] }
+    ConfirmMethod: { type: string, enum: [online, onsite] }
+    ConfirmState: { type: string, enum: [pending, confirmed, disputed] }
+    ConfirmChannel: { type: string, enum: [signature, account, link] }
+    LineState: { type: string, enum: [in_use, returned, replaced] }
+    ReturnReason: { type: string, enum: [worn, damaged, lost, expired, termination] }
+    ReturnCondition: { type: string, enum: [good, worn, unusable] }
+    AlertKind: { type: string, enum: [replacement_due, certificate_expiry] }
+    AlertState: { type: string, enum: [open, resolved] }
+    AlertUrgency: { type: string, enum: [overdue, upcoming] }
+    TimelineEntryKind: { type: string, enum: [delivery, return, status_change, assignment_change] }
+    ApiError:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, description: 'Stable identifier, such as employee_terminated.' }
+        message: { type: string, description: 'The sentence for the user.' }
+        fields:
+          {
+            type: object,
+            additionalProperties: { type: string },
+            description: 'A message for each refused field, by dotted path such as lines.0.quantity.',
+          }
+    EmailInput:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+    RegistrationInput:
+      type: object
+      additionalProperties: false
+      required: [email, code, name, password]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+        code: { $ref: '#/components/schemas/OneTimeCode' }
+        name: { $ref: '#/components/schemas/Name' }
+        password:
+          { type: string, minLength: 10, maxLength: 72, description: '10 characters to 72 bytes.' }
+    LoginInput:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+        password: { type: string, minLength: 1, maxLength: 200 }
+    RefreshTokenInput:
+      type: object
+      additionalProperties: false
+      required: [refreshToken]
+      properties:
+        refreshToken: { type: string, minLength: 1, maxLength: 2000 }
+    InvitationAcceptanceInput:
+      type: object
+      additionalProperties: false
+      required: [email, code, password]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+        code: { $ref: '#/components/schemas/OneTimeCode' }
+        name: { $ref: '#/components/schemas/Name' }
+        password: { type: string, minLength: 1, maxLength: 200 }
+    TokenPair:
+      type: object
+      required: [accessToken, refreshToken]
+      properties:
+        accessToken: { type: string }
+        refreshToken: { type: string }
+    User:
+      type: object
+      required: [id, email, name, locale, canCreateCompany]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        name: { type: string }
+        locale: { $ref: '#/components/schemas/Locale' }
+        canCreateCompany: { type: boolean }
+    UserReference:
+      type: object
+      required: [id, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+    Unit:
+      type: object
+      required: [id, companyId, name, archived]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        archived: { type: boolean }
+    UnitInput:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+    UnitPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        archived: { type: boolean }
+    Company:
+      type: object
+      required:
+        [
+          id,
+          name,
+          taxId,
+          timeZone,
+          country,
+          locale,
+          alertLeadDays,
+          archived,
+          createdAt,
+          units,
+          role,
+          employeeId,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        taxId: { type: string }
+        timeZone: { type: string }
+        country: { type: string }
+        locale: { $ref: '#/components/schemas/Locale' }
+        alertLeadDays: { type: integer }
+        archived: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        units: { type: array, items: { $ref: '#/components/schemas/Unit' } }
+        role:
+          { allOf: [{ $ref: '#/components/schemas/Role' }], description: 'The role of the caller.' }
+        employeeId:
+          {
+            allOf: [{ $ref: '#/components/schemas/Id' }],
+            nullable: true,
+            description: 'The employee record linked to the caller.',
+          }
+    CompanyList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Company' } }
+        nextCursor: { type: string, nullable: true }
+    CompanyInput:
+      type: object
+      additionalProperties: false
+      required: [name, taxId, timeZone, country, locale, unitNames]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        taxId: { type: string, maxLength: 200 }
+        timeZone: { type: string, minLength: 1, maxLength: 64, description: 'IANA time zone.' }
+        country:
+          {
+            type: string,
+            pattern: '^[A-Z]{2}$',
+            description: 'ISO 3166-1 alpha-2 code, used to read national phone numbers.',
+          }
+        locale: { $ref: '#/components/schemas/Locale' }
+        unitNames:
+          { type: array, items: { $ref: '#/components/schemas/Name' }, minItems: 1, maxItems: 200 }
+    CompanyPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        taxId: { type: string, maxLength: 200 }
+        timeZone: { type: string, minLength: 1, maxLength: 64, description: 'IANA time zone.' }
+        country:
+          {
+            type: string,
+            pattern: '^[A-Z]{2}$',
+            description: 'ISO 3166-1 alpha-2 code, used to read national phone numbers.',
+          }
+        locale: { $ref: '#/components/schemas/Locale' }
+        alertLeadDays: { $ref: '#/components/schemas/LeadDays' }
+        archived: { type: boolean }
+    Invitation:
+      type: object
+      required: [id, email, role, employeeId, expiresAt, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        employeeId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        expiresAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    InvitationList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
+        nextCursor: { type: string, nullable: true }
+    InvitationInput:
+      type: object
+      additionalProperties: false
+      required: [email, role]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+        role: { $ref: '#/components/schemas/Role' }
+        employeeId:
+          {
+            allOf: [{ $ref: '#/components/schemas/Id' }],
+            description: 'Required for the role employee, refused for any other.',
+          }
+    Employee:
+      type: object
+      required:
+        [
+          id,
+          companyId,
+          unitId,
+          name,
+          registrationNo,
+          jobTitle,
+          phone,
+          hireDate,
+          status,
+          userId,
+          createdAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        unitId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        registrationNo: { type: string }
+        jobTitle: { type: string }
+        phone: { type: string, nullable: true, description: 'E.164.' }
+        hireDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        status: { $ref: '#/components/schemas/EmployeeStatus' }
+        userId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        createdAt: { type: string, format: date-time }
+    EmployeeList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Employee' } }
+        nextCursor: { type: string, nullable: true }
+    EmployeeInput:
+      type: object
+      additionalProperties: false
+      required: [name, registrationNo, jobTitle, unitId, hireDate]
+      properties:
+        id:
+          {
+            allOf: [{ $ref: '#/components/schemas/Id' }],
+            description: 'Makes the request idempotent.',
+          }
+        name: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, minLength: 1, maxLength: 50 }
+        jobTitle: { $ref: '#/components/schemas/Name' }
+        unitId: { $ref: '#/components/schemas/Id' }
+        phone:
+          {
+            type: string,
+            maxLength: 50,
+            nullable: true,
+            description: 'National or international format.',
+          }
+        hireDate: { $ref: '#/components/schemas/CalendarDate' }
+        inviteEmail: { allOf: [{ $ref: '#/components/schemas/EmailAddress' }], nullable: true }
+    EmployeeUpdate:
+      type: object
+      additionalProperties: false
+      required: [name, registrationNo, jobTitle, unitId, hireDate]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, minLength: 1, maxLength: 50 }
+        jobTitle: { $ref: '#/components/schemas/Name' }
+        unitId: { $ref: '#/components/schemas/Id' }
+        phone:
+          {
+            type: string,
+            maxLength: 50,
+            nullable: true,
+            description: 'National or international format.',
+          }
+        hireDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+    LineInUse:
+      type: object
+      required:
+        [
+          id,
+          deliveryId,
+          deliveredAt,
+          ppeItemId,
+          itemName,
+          category,
+          certificateNo,
+          remainingQuantity,
+          size,
+          lot,
+          dueReplaceDate,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deliveryId: { $ref: '#/components/schemas/Id' }
+        deliveredAt: { type: string, format: date-time }
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        itemName: { type: string }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        certificateNo: { type: string }
+        remainingQuantity: { type: integer }
+        size: { type: string, nullable: true }
+        lot: { type: string, nullable: true }
+        dueReplaceDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+    UnconfirmedDelivery:
+      type: object
+      required:
+        [
+          id,
+          deliveredAt,
+          confirmState,
+          revision,
+          disputeNote,
+          acknowledgementVersion,
+          recordedBy,
+          lines,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deliveredAt: { type: string, format: date-time }
+        confirmState: { $ref: '#/components/schemas/ConfirmState' }
+        revision: { type: integer }
+        disputeNote: { type: string, nullable: true }
+        acknowledgementVersion: { type: integer }
+        recordedBy: { $ref: '#/components/schemas/UserReference' }
+        lines: { type: array, items: { $ref: '#/components/schemas/DeliveredItem' } }
+    DeliveredItem:
+      type: object
+      description: A line as shown to the person who confirms it.
+      required: [id, ppeItemId, itemName, certificateNo, quantity, size]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        itemName: { type: string }
+        certificateNo: { type: string }
+        quantity: { type: integer }
+        size: { type: string, nullable: true }
+    PpeFile:
+      type: object
+      description: The current state of one employee.
+      required: [employee, linesInUse, unconfirmedDeliveries, lastSizes]
+      properties:
+        employee: { $ref: '#/components/schemas/Employee' }
+        linesInUse: { type: array, items: { $ref: '#/components/schemas/LineInUse' } }
+        unconfirmedDeliveries:
+          { type: array, items: { $ref: '#/components/schemas/UnconfirmedDelivery' } }
+        lastSizes:
+          {
+            type: object,
+            additionalProperties: { type: string },
+            description: 'The last delivered size, by ppeItemId.',
+          }
+    Acknowledgement:
+      type: object
+      required: [version, text]
+      properties:
+        version: { type: integer }
+        text: { type: string }
+    SnapshotReferenceData:
+      type: object
+      required: [company, ppeItems, acknowledgement]
+      properties:
+        company: { $ref: '#/components/schemas/Company' }
+        ppeItems: { type: array, items: { $ref: '#/components/schemas/PpeItem' } }
+        acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+    SnapshotPage:
+      type: object
+      required: [cursor, hasMore, isReset, serverTime, ppeFiles, removedEmployeeIds]
+      properties:
+        cursor: { type: string, description: 'Pass it to the next request.' }
+        hasMore: { type: boolean }
+        isReset:
+          {
+            type: boolean,
+            description: 'True when the feed starts from the beginning and the client must drop its copy.',
+          }
+        serverTime: { type: string, format: date-time }
+        ppeFiles: { type: array, items: { $ref: '#/components/schemas/PpeFile' } }
+        removedEmployeeIds:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/Id' },
+            description: 'Employees who left the unit.',
+          }
+        referenceData:
+          {
+            allOf: [{ $ref: '#/components/schemas/SnapshotReferenceData' }],
+            description: 'Present when it changed after the cursor.',
+          }
+    Voiding:
+      type: object
+      required: [reason, at, by]
+      properties:
+        reason: { type: string }
+        at: { type: string, format: date-time }
+        by: { $ref: '#/components/schemas/UserReference' }
+    VoidInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/Note' }
+    StatusChange:
+      type: object
+      required:
+        [id, employeeId, from, to, effectiveDate, reason, state, byUserId, recordedBy, at, voiding]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        employeeId: { $ref: '#/components/schemas/Id' }
+        from: { $ref: '#/components/schemas/EmployeeStatus' }
+        to: { $ref: '#/components/schemas/EmployeeStatus' }
+        effectiveDate: { $ref: '#/components/schemas/CalendarDate' }
+        reason: { type: string }
+        state: { $ref: '#/components/schemas/StatusChangeState' }
+        byUserId: { $ref: '#/components/schemas/Id' }
+        recordedBy: { $ref: '#/components/schemas/UserReference' }
+        at: { type: string, format: date-time }
+        voiding: { allOf: [{ $ref: '#/components/schemas/Voiding' }], nullable: true }
+    StatusChangeInput:
+      type: object
+      additionalProperties: false
+      required: [to, effectiveDate, reason]
+      properties:
+        to: { $ref: '#/components/schemas/EmployeeStatus' }
+        effectiveDate: { $ref: '#/components/schemas/CalendarDate' }
+        reason: { $ref: '#/components/schemas/Note' }
+    AssignmentChange:
+      type: object
+      description: A change of unit, job title or both.
+      required: [id, fromUnitName, toUnitName, fromJobTitle, toJobTitle, recordedBy, at]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        fromUnitName: { type: string }
+        toUnitName: { type: string }
+        fromJobTitle: { type: string }
+        toJobTitle: { type: string }
+        recordedBy: { $ref: '#/components/schemas/UserReference' }
+        at: { type: string, format: date-time }
+    PpeItem:
+      type: object
+      required:
+        [
+          id,
+          companyId,
+          name,
+          category,
+          certificateNo,
+          certificateExpiry,
+          replaceIntervalDays,
+          alertLeadDays,
+          manufacturer,
+          sizes,
+          disposable,
+          archived,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        certificateNo: { type: string }
+        certificateExpiry:
+          { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        replaceIntervalDays: { type: integer, nullable: true }
+        alertLeadDays: { type: integer, nullable: true }
+        manufacturer: { type: string, nullable: true }
+        sizes: { type: array, items: { type: string } }
+        disposable: { type: boolean }
+        archived: { type: boolean }
+    PpeItemList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PpeItem' } }
+        nextCursor: { type: string, nullable: true }
+    PpeItemInput:
+      type: object
+      additionalProperties: false
+      required: [name, category, certificateNo]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        certificateNo: { type: string, maxLength: 50 }
+        certificateExpiry:
+          { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        replaceIntervalDays: { type: integer, minimum: 1, maximum: 36500, nullable: true }
+        alertLeadDays:
+          {
+            allOf: [{ $ref: '#/components/schemas/LeadDays' }],
+            nullable: true,
+            description: 'Overrides the lead days of the company.',
+          }
+        manufacturer: { type: string, maxLength: 200, nullable: true }
+        sizes: { type: array, items: { $ref: '#/components/schemas/Size' }, maxItems: 50 }
+        disposable: { type: boolean }
+        archived: { type: boolean }
+    Size: { type: string, minLength: 1, maxLength: 20 }
+    ReplacedLineInput:
+      type: object
+      additionalProperties: false
+      required: [returnId, lineId, reason]
+      properties:
+        returnId: { $ref: '#/components/schemas/Id' }
+        lineId: { $ref: '#/components/schemas/Id' }
+        quantity:
+          {
+            allOf: [{ $ref: '#/components/schemas/Quantity' }],
+            description: 'Defaults to all that is left of the line.',
+          }
+        reason: { $ref: '#/components/schemas/ReturnReason' }
+        condition:
+          {
+            allOf: [{ $ref: '#/components/schemas/ReturnCondition' }],
+            nullable: true,
+            description: 'Ignored when the reason is lost.',
+          }
+    DeliveryLineInput:
+      type: object
+      additionalProperties: false
+      required: [id, ppeItemId, quantity]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        itemName:
+          {
+            allOf: [{ $ref: '#/components/schemas/Name' }],
+            description: 'As displayed to the employee. Defaults to the current name.',
+          }
+        certificateNo:
+          {
+            type: string,
+            maxLength: 50,
+            description: 'As displayed to the employee. Defaults to the current certificate.',
+          }
+        lot: { type: string, maxLength: 200, nullable: true }
+        size:
+          {
+            allOf: [{ $ref: '#/components/schemas/Size' }],
+            nullable: true,
+            description: 'Defaults to the last size of this item that the employee received.',
+          }
+        productExpiry: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        replacedLine: { $ref: '#/components/schemas/ReplacedLineInput' }
+    DeliveryInput:
+      type: object
+      additionalProperties: false
+      required: [id, employeeId, deliveredAt, confirmMethod, lines]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        employeeId: { $ref: '#/components/schemas/Id' }
+        deliveredAt: { type: string, format: date-time }
+        confirmMethod: { $ref: '#/components/schemas/ConfirmMethod' }
+        signedAt:
+          {
+            type: string,
+            format: date-time,
+            description: 'When the employee signed on site. Defaults to the time of the request.',
+          }
+        acknowledgementVersion: { type: integer, minimum: 1 }
+        lat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
+        lng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
+        lines:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/DeliveryLineInput' },
+            minItems: 1,
+            maxItems: 50,
+          }
+    DeliveryLine:
+      type: object
+      required:
+        [
+          id,
+          deliveryId,
+          ppeItemId,
+          itemName,
+          category,
+          certificateNo,
+          quantity,
+          remainingQuantity,
+          size,
+          lot,
+          productExpiry,
+          dueReplaceDate,
+          state,
+          closedAt,
+          closeReason,
+          replacedByLineId,
+          replacedReturn,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deliveryId: { $ref: '#/components/schemas/Id' }
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        itemName: { type: string }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        certificateNo: { type: string }
+        quantity: { type: integer }
+        remainingQuantity: { type: integer }
+        size: { type: string, nullable: true }
+        lot: { type: string, nullable: true }
+        productExpiry: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        dueReplaceDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        state: { $ref: '#/components/schemas/LineState' }
+        closedAt: { type: string, format: date-time, nullable: true }
+        closeReason: { allOf: [{ $ref: '#/components/schemas/ReturnReason' }], nullable: true }
+        replacedByLineId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        replacedReturn:
+          {
+            allOf: [{ $ref: '#/components/schemas/PpeReturn' }],
+            nullable: true,
+            description: 'The return of the line that this one replaced.',
+          }
+    Delivery:
+      type: object
+      required:
+        [
+          id,
+          companyId,
+          employeeId,
+          unitName,
+          jobTitle,
+          deliveredAt,
+          recordedAt,
+          byUserId,
+          recordedBy,
+          lat,
+          lng,
+          locationNote,
+          confirmMethod,
+          confirmState,
+          confirmChannel,
+          confirmedAt,
+          signatureFileUrl,
+          disputeNote,
+          revision,
+          acknowledgement,
+          voiding,
+          lines,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        employeeId: { $ref: '#/components/schemas/Id' }
+        unitName: { type: string }
+        jobTitle: { type: string }
+        deliveredAt: { type: string, format: date-time }
+        recordedAt: { type: string, format: date-time }
+        byUserId: { $ref: '#/components/schemas/Id' }
+        recordedBy: { $ref: '#/components/schemas/UserReference' }
+        lat: { type: number, format: double, nullable: true }
+        lng: { type: number, format: double, nullable: true }
+        locationNote:
+          {
+            type: string,
+            nullable: true,
+            description: 'Location not captured, in the language of the request, when lat and lng are null.',
+          }
+        confirmMethod: { $ref: '#/components/schemas/ConfirmMethod' }
+        confirmState: { $ref: '#/components/schemas/ConfirmState' }
+        confirmChannel: { allOf: [{ $ref: '#/components/schemas/ConfirmChannel' }], nullable: true }
+        confirmedAt: { type: string, format: date-time, nullable: true }
+        signatureFileUrl:
+          {
+            type: string,
+            nullable: true,
+            description: 'Path of the signature download, relative to the API address.',
+          }
+        disputeNote: { type: string, nullable: true }
+        revision: { type: integer }
+        acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+        voiding: { allOf: [{ $ref: '#/components/schemas/Voiding' }], nullable: true }
+        lines: { type: array, items: { $ref: '#/components/schemas/DeliveryLine' } }
+    ReturnInput:
+      type: object
+      additionalProperties: false
+      required: [id, lineId, quantity, reason, returnedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        lineId: { $ref: '#/components/schemas/Id' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        reason: { $ref: '#/components/schemas/ReturnReason' }
+        condition:
+          {
+            allOf: [{ $ref: '#/components/schemas/ReturnCondition' }],
+            nullable: true,
+            description: 'Ignored when the reason is lost.',
+          }
+        returnedAt: { type: string, format: date-time }
+    PpeReturn:
+      type: object
+      required:
+        [
+          id,
+          employeeId,
+          lineId,
+          itemName,
+          category,
+          quantity,
+          reason,
+          condition,
+          returnedAt,
+          recordedAt,
+          recordedBy,
+          replacementDeliveryId,
+          voiding,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        employeeId: { $ref: '#/components/schemas/Id' }
+        lineId: { $ref: '#/components/schemas/Id' }
+        itemName: { type: string }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        quantity: { type: integer }
+        reason: { $ref: '#/components/schemas/ReturnReason' }
+        condition: { allOf: [{ $ref: '#/components/schemas/ReturnCondition' }], nullable: true }
+        returnedAt: { type: string, format: date-time }
+        recordedAt: { type: string, format: date-time }
+        recordedBy: { $ref: '#/components/schemas/UserReference' }
+        replacementDeliveryId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        voiding: { allOf: [{ $ref: '#/components/schemas/Voiding' }], nullable: true }
+    TimelineEntry:
+      type: object
+      description: Holds the one record that kind names. The return of a replacement is part of its delivery.
+      required: [id, kind, at]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/TimelineEntryKind' }
+        at: { type: string, format: date-time }
+        delivery: { $ref: '#/components/schemas/Delivery' }
+        ppeReturn: { $ref: '#/components/schemas/PpeReturn' }
+        statusChange: { $ref: '#/components/schemas/StatusChange' }
+        assignmentChange: { $ref: '#/components/schemas/AssignmentChange' }
+    TimelineEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TimelineEntry' } }
+        nextCursor: { type: string, nullable: true }
+    AlertEmployee:
+      type: object
+      required: [id, name, status]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        status: { $ref: '#/components/schemas/EmployeeStatus' }
+    Alert:
+      type: object
+      required:
+        [
+          id,
+          companyId,
+          kind,
+          refId,
+          dueDate,
+          state,
+          notifiedAt,
+          ppeItemId,
+          itemName,
+          category,
+          certificateNo,
+          employee,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/AlertKind' }
+        refId:
+          {
+            allOf: [{ $ref: '#/components/schemas/Id' }],
+            description: 'The line for replacement_due, the item for certificate_expiry.',
+          }
+        dueDate: { $ref: '#/components/schemas/CalendarDate' }
+        state: { $ref: '#/components/schemas/AlertState' }
+        notifiedAt: { type: string, format: date-time, nullable: true }
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        itemName: { type: string }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        certificateNo: { type: string }
+        employee:
+          {
+            allOf: [{ $ref: '#/components/schemas/AlertEmployee' }],
+            nullable: true,
+            description: 'Null for certificate_expiry.',
+          }
+    AlertList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Alert' } }
+        nextCursor: { type: string, nullable: true }
+    UrgencyCounts:
+      type: object
+      required: [overdue, upcoming]
+      properties:
+        overdue: { type: integer }
+        upcoming: { type: integer }
+    AlertCounts:
+      type: object
+      required: [replacementDue, certificateExpiry]
+      properties:
+        replacementDue: { $ref: '#/components/schemas/UrgencyCounts' }
+        certificateExpiry: { $ref: '#/components/schemas/UrgencyCounts' }
