@@ -1,11 +1,16 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['server', '.dev', 'screenshots', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);

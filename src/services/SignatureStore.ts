@@ -12,3 +12,16 @@ export interface SignatureStore {
   /** Resolves also when `fileName` does not exist. */
   deleteSignature(fileName: string): Promise<void>;
 }
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+const SIGNATURE_LONG_SIDE = 600;
+
+/** Scales `viewSize` to a fixed long side, so that the file size is independent of the display. */
+export function scaleSignatureSize(viewSize: Size): Size {
+  const scale = SIGNATURE_LONG_SIDE / Math.max(viewSize.width, viewSize.height);
+  return { width: Math.round(viewSize.width * scale), height: Math.round(viewSize.height * scale) };
+}

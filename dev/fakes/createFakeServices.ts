@@ -1,0 +1,32 @@
+import type { AppServices } from '../../src/services/AppServices';
+import { FakeDatePicker } from './FakeDatePicker';
+import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeLocationProvider } from './FakeLocationProvider';
+import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakeSignatureStore } from './FakeSignatureStore';
+import { FakeTokenStore } from './FakeTokenStore';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Creates in-memory services. Pass the same object to a second app instance to simulate a restart. */
+export function createFakeServices() {
+  const signatureStore = new FakeSignatureStore();
+  return {
+    apiBaseUrl: 'https://gearproof.test',
+    tokenStore: new FakeTokenStore(),
+    keyValueStore: new FakeKeyValueStore(),
+    locationProvider: new FakeLocationProvider(),
+    signatureStore,
+    fileUploader: signatureStore,
+    deviceInfo: {
+      getDeviceDescription: () => 'Test phone; Test OS 1; Gearproof 1.0.0',
+      getAppVersion: () => '1.0.0',
+      getLanguageTag: () => 'en-US',
+      getCountryCode: () => 'BR',
+      getTimeZone: () => 'America/Sao_Paulo',
+    },
+    networkMonitor: new FakeNetworkMonitor(),
+    splashScreen: { hide: () => Promise.resolve() },
+    DatePicker: FakeDatePicker,
+  } satisfies AppServices;
+}
