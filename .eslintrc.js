@@ -122,7 +122,8 @@ module.exports = {
     {
       files: ['e2e/**'],
       // Playwright fixtures destructure their first parameter, even when they need nothing from it.
-      rules: { 'no-empty-pattern': 'off' },
+      // Their `use` callback is not a React hook.
+      rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
     },
   ],
 };

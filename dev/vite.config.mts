@@ -63,6 +63,7 @@ export default defineConfig(({ mode }) => {
     // `vite preview` inherits the host and the proxy.
     server: {
       host: '127.0.0.1',
+      hmr: process.env.PREVIEW_HOT_RELOAD !== 'false',
       fs: { allow: ['.', REPOSITORY_DIRECTORY] },
       proxy: {
         '/api/': { target: API_URL, ws: true, rewrite: url => url.replace(/^\/api/, '') },
