@@ -41,6 +41,7 @@ require (
 	github.com/valyala/fasthttp v1.78.0 // indirect
 	github.com/xo/dburl v0.58.0 // indirect
 	go.uber.org/multierr v1.11.0 // indirect
+	go.yaml.in/yaml/v3 v3.0.6 // indirect
 	go.yaml.in/yaml/v4 v4.0.0 // indirect
 	golang.org/x/crypto v0.59.0 // indirect
 	golang.org/x/mod v0.43.0 // indirect

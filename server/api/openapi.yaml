@@ -733,7 +733,11 @@ components:
         pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
         description: A lowercase UUID.,
       }
-    CalendarDate: { type: string, format: date }
+    CalendarDate:
+      type: string
+      format: date
+      x-go-type: civil.Date
+      x-go-type-import: { path: gearproof/server/internal/civil }
     Name: { type: string, minLength: 1, maxLength: 200 }
     Note: { type: string, minLength: 1, maxLength: 2000 }
     EmailAddress: { type: string, minLength: 3, maxLength: 254 }

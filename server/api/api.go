@@ -1,0 +1,21 @@
+// Package api embeds the OpenAPI document, the contract between the server and the app.
+package api
+
+import (
+	_ "embed"
+	"fmt"
+
+	"github.com/getkin/kin-openapi/openapi3"
+)
+
+//go:embed openapi.yaml
+var document []byte
+
+// LoadSpec parses the embedded OpenAPI document.
+func LoadSpec() (*openapi3.T, error) {
+	spec, err := openapi3.NewLoader().LoadFromData(document)
+	if err != nil {
+		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
+	}
+	return spec, nil
+}
