@@ -1,0 +1,11 @@
+export { FormFieldError } from './FormFieldError';
+export {
+  FormChipGroup,
+  FormCodeField,
+  FormDateField,
+  FormSegmentedControl,
+  FormSelectField,
+  FormStepper,
+  FormSwitchRow,
+  FormTextField,
+} from './formFields';

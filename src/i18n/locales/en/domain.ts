@@ -1,0 +1,37 @@
+/** The keys of each enum group are the API's enum values. */
+export const domain = {
+  employeeStatus: { active: 'Active', on_leave: 'On leave', terminated: 'Terminated' },
+  category: {
+    head: 'Head',
+    eyes: 'Eyes and face',
+    hearing: 'Hearing',
+    respiratory: 'Respiratory',
+    hands: 'Hands',
+    feet: 'Feet',
+    body: 'Body',
+    fall: 'Fall protection',
+    other: 'Other',
+  },
+  returnReason: {
+    worn: 'Worn',
+    damaged: 'Damaged',
+    lost: 'Lost',
+    expired: 'Expired',
+    termination: 'Termination',
+  },
+  condition: { good: 'Good', worn: 'Worn', unusable: 'Unusable' },
+  confirmState: { pending: 'Pending', confirmed: 'Confirmed', disputed: 'Disputed' },
+  lineState: { in_use: 'In use', returned: 'Returned', replaced: 'Replaced' },
+  role: { admin: 'Admin', technician: 'Safety technician', employee: 'Employee' },
+  due: {
+    today: 'Due today',
+    overdueDays_one: '{{count, number}} day overdue',
+    overdueDays_other: '{{count, number}} days overdue',
+    overdueMonths_one: '{{count, number}} month overdue',
+    overdueMonths_other: '{{count, number}} months overdue',
+    inDays_one: 'In {{count, number}} day',
+    inDays_other: 'In {{count, number}} days',
+    inMonths_one: 'In {{count, number}} month',
+    inMonths_other: 'In {{count, number}} months',
+  },
+};

@@ -1,0 +1,29 @@
+import { alerts } from './alerts';
+import { auth } from './auth';
+import { catalog } from './catalog';
+import { common } from './common';
+import { companies } from './companies';
+import { dashboard } from './dashboard';
+import { deliveries } from './deliveries';
+import { domain } from './domain';
+import { employees } from './employees';
+import { ppeFile } from './ppeFile';
+import { returns } from './returns';
+import { settings } from './settings';
+import { sync } from './sync';
+
+export const ptBR = {
+  alerts,
+  auth,
+  catalog,
+  common,
+  companies,
+  dashboard,
+  deliveries,
+  domain,
+  employees,
+  ppeFile,
+  returns,
+  settings,
+  sync,
+};

@@ -1,0 +1,3 @@
+import type { ppeFile as english } from '../en/ppeFile';
+
+export const ppeFile: typeof english = {};
