@@ -1,9 +1,24 @@
-/**
- * @format
- */
+// Polyfills for Hermes. They must load before uuid and i18next.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
+import { AppRegistry, Platform } from 'react-native';
+
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+// The development machine, as seen from the Android emulator and from the iOS simulator.
+const DEBUG_API_URL = Platform.select({
+  android: 'http://10.0.2.2:8080',
+  ios: 'http://localhost:8080',
+});
+
+// Babel inlines GEARPROOF_API_URL, and fails a release build that lacks it.
+const services = createNativeServices(process.env.GEARPROOF_API_URL || DEBUG_API_URL);
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -10,6 +10,8 @@ function createDirectoryPattern(directory) {
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
+  // Babel inlines this value, so a change must invalidate the transform cache.
+  cacheVersion: `api-url:${process.env.GEARPROOF_API_URL}`,
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
 };
 

@@ -4,7 +4,7 @@ import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '..');
-const API_URL = process.env.GEARPROOF_API_URL ?? 'http://127.0.0.1:8080';
+const API_URL = process.env.PREVIEW_API_URL ?? 'http://127.0.0.1:8080';
 
 // React Native libraries ship browser variants of their own files, and JSX in .js files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];

@@ -99,7 +99,7 @@ async function startServer(processes: ProcessGroup, stack: Stack) {
 async function startPreview(processes: ProcessGroup, stack: Stack, options: StackOptions) {
   const file = getPackageBinary('vite');
   const env = {
-    GEARPROOF_API_URL: stack.apiUrl,
+    PREVIEW_API_URL: stack.apiUrl,
     PREVIEW_HOT_RELOAD: String(options.previewMode === 'hot-reload'),
   };
   let args = [...VITE_CONFIG_ARGS, '--port', `${options.ports.preview}`, '--strictPort'];

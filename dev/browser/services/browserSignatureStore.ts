@@ -2,10 +2,7 @@ import { del, get, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 
 import { UnreadableFileError, type FileUploader } from '../../../src/services/FileUploader';
-import {
-  scaleSignatureSize,
-  type SignatureStore,
-} from '../../../src/services/SignatureStore';
+import { scaleSignatureSize, type SignatureStore } from '../../../src/services/SignatureStore';
 import { signatureDatabase } from './databases';
 
 async function rasterizeSvg(svg: SVGSVGElement): Promise<Blob> {

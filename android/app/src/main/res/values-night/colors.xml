@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#7DB9EA</color>
+</resources>

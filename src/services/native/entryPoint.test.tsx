@@ -1,0 +1,44 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { AppRegistry, Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({ DocumentDirectoryPath: '/documents' }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn().mockResolvedValue() }));
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
+jest.mock('react-native-geolocation-service', () => ({}));
+jest.mock('react-native-keychain', () => ({
+  ...jest.requireActual('react-native-keychain'),
+  getGenericPassword: async () => false,
+  resetGenericPassword: async () => true,
+}));
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-view-shot', () => ({}));
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../../index');
+const [appName, getRootComponent] = registerComponent.mock.lastCall;
+
+describe(`index.js on ${Platform.OS}`, () => {
+  it('registers the name that the native projects load', () => {
+    expect(appName).toBe('Gearproof');
+  });
+
+  it('boots to the sign-in screen and hides the splash screen', async () => {
+    const RootComponent = getRootComponent();
+    render(<RootComponent />);
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' }, { timeout: 20_000 }),
+    ).toBeOnTheScreen();
+    await waitFor(() => expect(BootSplash.hide).toHaveBeenCalled());
+  });
+});
