@@ -37,7 +37,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, the first render of a test file also transforms React Native.
+  testTimeout: 60_000,
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     // Only the entry point and the native adapters differ by platform.

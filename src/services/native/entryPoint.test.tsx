@@ -16,7 +16,8 @@ jest.mock('react-native-device-info', () =>
 );
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual('react-native-keychain'),
+  ACCESSIBLE: {},
+  STORAGE_TYPE: {},
   getGenericPassword: async () => false,
   resetGenericPassword: async () => true,
 }));
