@@ -38,7 +38,7 @@ export const sizes = {
   rowContentMinWidth: 200,
   tile: 40,
   avatar: { medium: 40, header: 44, large: 56 },
-  actionTile: { height: 48, minWidth: 60 },
+  actionTile: { height: 48, minWidth: 50 },
   countCardMinWidth: 130,
   stepperInput: 30,
   progressBar: 4,
@@ -53,7 +53,7 @@ export const sizes = {
   logo: 72,
   skeletonLine: 12,
   /** Clears a footer button or the tab bar. */
-  toastBottomOffset: 96,
+  toastBottomOffset: 88,
   /** Window width, divided by the font scale, below which rows stack their contents. */
   compactLayoutWidth: 340,
 };

@@ -25,9 +25,9 @@ export const typography = {
   body: createTextStyle('regular', 16, 22, -0.1),
   bodyStrong: createTextStyle('semibold', 16, 22, -0.15),
   button: createTextStyle('semibold', 15, 20, -0.1),
-  secondary: createTextStyle('regular', 14, 20, -0.05),
-  secondaryStrong: createTextStyle('semibold', 14, 20, -0.05),
-  label: createTextStyle('medium', 14, 20, -0.05),
+  secondary: createTextStyle('regular', 14, 20, -0.12),
+  secondaryStrong: createTextStyle('semibold', 14, 20, -0.12),
+  label: createTextStyle('medium', 14, 20, -0.12),
   caption: createTextStyle('regular', 12, 16),
   captionStrong: createTextStyle('semibold', 12, 16),
 };

@@ -1,4 +1,4 @@
-import { get, useFormState, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useFormState, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { FieldError } from '../ui';
 
 interface FormFieldErrorProps<Values extends FieldValues, Output> {
@@ -11,6 +11,6 @@ export function FormFieldError<Values extends FieldValues, Output>({
   control,
   name,
 }: FormFieldErrorProps<Values, Output>) {
-  const { errors } = useFormState({ control, name });
-  return <FieldError message={get(errors, name)?.message} />;
+  const formState = useFormState({ control, name });
+  return <FieldError message={control.getFieldState(name, formState).error?.message} />;
 }

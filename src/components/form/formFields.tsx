@@ -30,8 +30,13 @@ function useField<Values extends FieldValues, Output>(
   name: FieldPath<Values>,
 ) {
   const { field, fieldState } = useController({ control, name });
-  const { value, onChange, onBlur, ref } = field;
+  const { onChange, onBlur, ref } = field;
+  const value: unknown = field.value;
   return { value, onChange, onBlur, ref, error: fieldState.error?.message };
+}
+
+function toText(value: unknown): string {
+  return String(value ?? '');
 }
 
 /** Move the focus to it with the form's `setFocus(name)`. */
@@ -41,7 +46,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<TextFieldProps, Values, Output>) {
   const { value, onChange, ...fieldProps } = useField(control, name);
-  return <TextField {...props} {...fieldProps} value={value ?? ''} onChangeText={onChange} />;
+  return <TextField {...props} {...fieldProps} value={toText(value)} onChangeText={onChange} />;
 }
 
 export function FormCodeField<Values extends FieldValues, Output>({
@@ -51,7 +56,7 @@ export function FormCodeField<Values extends FieldValues, Output>({
 }: BoundProps<CodeFieldProps, Values, Output>) {
   const { value, onChange, ref, error } = useField(control, name);
   return (
-    <CodeField {...props} ref={ref} value={value ?? ''} onChangeText={onChange} error={error} />
+    <CodeField {...props} ref={ref} value={toText(value)} onChangeText={onChange} error={error} />
   );
 }
 
@@ -61,7 +66,7 @@ export function FormSelectField<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<SelectFieldProps<string>, Values, Output>) {
   const { value, onChange, error } = useField(control, name);
-  return <SelectField {...props} value={value} onChange={onChange} error={error} />;
+  return <SelectField {...props} value={toText(value)} onChange={onChange} error={error} />;
 }
 
 /** The field's value is YYYY-MM-DD, or null after it is cleared. */
@@ -71,7 +76,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<DateFieldProps, Values, Output>) {
   const { value, onChange, error } = useField(control, name);
-  return <DateField {...props} value={value} onChange={onChange} error={error} />;
+  return <DateField {...props} value={toText(value)} onChange={onChange} error={error} />;
 }
 
 export function FormChipGroup<Values extends FieldValues, Output>({
@@ -80,7 +85,7 @@ export function FormChipGroup<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<ChipGroupProps<string>, Values, Output>) {
   const { value, onChange, error } = useField(control, name);
-  return <ChipGroup {...props} value={value} onChange={onChange} error={error} />;
+  return <ChipGroup {...props} value={toText(value)} onChange={onChange} error={error} />;
 }
 
 export function FormSegmentedControl<Values extends FieldValues, Output>({
@@ -89,7 +94,7 @@ export function FormSegmentedControl<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<SegmentedControlProps<string>, Values, Output>) {
   const { value, onChange, error } = useField(control, name);
-  return <SegmentedControl {...props} value={value} onChange={onChange} error={error} />;
+  return <SegmentedControl {...props} value={toText(value)} onChange={onChange} error={error} />;
 }
 
 export function FormSwitchRow<Values extends FieldValues, Output>({
@@ -98,7 +103,7 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<SwitchRowProps, Values, Output>) {
   const { value, onChange } = useField(control, name);
-  return <SwitchRow {...props} value={value} onChange={onChange} />;
+  return <SwitchRow {...props} value={value === true} onChange={onChange} />;
 }
 
 /** Too narrow for its message: render FormFieldError with the same `name` under the row. */
@@ -108,5 +113,7 @@ export function FormStepper<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<StepperProps, Values, Output>) {
   const { value, onChange, ref, error } = useField(control, name);
-  return <Stepper {...props} ref={ref} value={value} onChange={onChange} invalid={!!error} />;
+  return (
+    <Stepper {...props} ref={ref} value={Number(value)} onChange={onChange} invalid={!!error} />
+  );
 }

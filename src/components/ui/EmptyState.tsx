@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { createThemedStyles, radius, sizes, spacing, useTheme, type Tone } from '../../styles';
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes, spacing, useTheme, type Tone } from '../../styles';
 import { Button, type ButtonProps } from './Button';
 import { useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -29,7 +29,6 @@ export function EmptyState({
   secondaryAction,
   testID,
 }: EmptyStateProps) {
-  const styles = useStyles();
   const cardStyles = useCardStyles();
   const { colors } = useTheme();
   return (
@@ -65,7 +64,7 @@ export function EmptyState({
 
 const { width, circle, satellite } = sizes.illustration;
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -91,4 +90,4 @@ const useStyles = createThemedStyles(() => ({
   topSatellite: { top: spacing.xl, left: 0, transform: [{ rotate: '-10deg' }] },
   bottomSatellite: { bottom: spacing.lg, right: 0, transform: [{ rotate: '10deg' }] },
   action: { marginTop: spacing.md },
-}));
+});

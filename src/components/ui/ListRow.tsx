@@ -46,7 +46,11 @@ export function ListRow({
 }: ListRowProps) {
   const isCompact = useIsCompactLayout();
   const { fontScale } = useWindowDimensions();
-  const mainStyle = [styles.main, { flexBasis: sizes.rowContentMinWidth * fontScale }];
+  const mainStyle = [
+    styles.main,
+    trailingAction ? styles.beforeAction : null,
+    { flexBasis: sizes.rowContentMinWidth * fontScale },
+  ];
   const isBadgeBesideTitle = !isCompact && Boolean(children);
 
   const content = (
@@ -111,12 +115,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: sizes.rowPaddingVertical,
   },
+  beforeAction: { paddingRight: spacing.xs },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   stackedBadge: { flexDirection: 'row', paddingTop: spacing.xs },
   details: { gap: spacing.xs, paddingTop: spacing.sm },
   trailingAction: { paddingRight: spacing.md, paddingVertical: spacing.sm },
-  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  footer: { marginTop: -spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   indented: { paddingLeft: sizes.tile + spacing.xl },
 });

@@ -1,6 +1,7 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../styles';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 export interface SwitchRowProps {
   label: string;
@@ -14,20 +15,32 @@ export interface SwitchRowProps {
 export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <ListRow
-      title={label}
-      subtitle={description}
-      onPress={disabled ? undefined : () => onChange(!value)}
-      trailingAction={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.switchTrack, true: colors.primary }}
-          thumbColor={colors.switchThumb}
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      feedback="highlight"
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      {/* The whole row is the control; the Switch only displays the value. */}
+      <View aria-hidden style={styles.content}>
+        <ListRow
+          title={label}
+          subtitle={description}
+          trailing={
+            <Switch
+              value={value}
+              disabled={disabled}
+              trackColor={{ false: colors.switchTrack, true: colors.primary }}
+              thumbColor={colors.switchThumb}
+            />
+          }
         />
-      }
-    />
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ content: { pointerEvents: 'none' } });

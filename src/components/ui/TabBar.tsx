@@ -38,7 +38,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const { options } = descriptors[route.key];
+        const options = descriptors[route.key]?.options ?? {};
         const { title: label = route.name, tabBarBadge: badge } = options;
         const focused = index === state.index;
         const color = focused ? 'primary' : 'textSecondary';

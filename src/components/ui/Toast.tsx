@@ -1,25 +1,27 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radius, shadows, sizes, spacing, type Tone } from '../../styles';
-import { Icon, type IconName } from './Icon';
+import { borderWidths, radius, shadows, sizes, spacing, useTheme } from '../../styles';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
-type ToastTone = 'success' | 'info' | 'warning' | 'danger';
+const TOAST_TONES = {
+  success: { icon: 'check-circle', color: 'success', durationMs: 3000 },
+  info: { icon: 'information', color: 'primary', durationMs: 3000 },
+  warning: { icon: 'alert', color: 'warning', durationMs: 5000 },
+  danger: { icon: 'alert-circle', color: 'danger', durationMs: 6000 },
+} as const;
 
-const DURATIONS_MS = { success: 3000, info: 3000, warning: 5000, danger: 6000 };
+type ToastTone = keyof typeof TOAST_TONES;
 
-const APPEARANCES: Record<string, { icon: IconName; color: Tone }> = {
-  success: { icon: 'check-circle', color: 'success' },
-  info: { icon: 'information', color: 'primary' },
-  warning: { icon: 'alert', color: 'warning' },
-  danger: { icon: 'alert-circle', color: 'danger' },
-};
+function isToastTone(type: string | undefined): type is ToastTone {
+  return type !== undefined && type in TOAST_TONES;
+}
 
 /** Shows `message` in the mounted ToastHost and announces it to screen readers. */
 export function showToast({ tone, message }: { tone: ToastTone; message: string }): void {
-  showMessage({ type: tone, message, duration: DURATIONS_MS[tone] });
+  showMessage({ type: tone, message, duration: TOAST_TONES[tone].durationMs });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -29,23 +31,24 @@ export function ToastHost() {
 }
 
 function Toast({ message }: MessageComponentProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { icon, color } = APPEARANCES[message.type ?? 'info'];
+  const { icon, color } = TOAST_TONES[isToastTone(message.type) ? message.type : 'info'];
+  const toneStyle = { backgroundColor: colors[`${color}Tint`], borderColor: colors[color] };
   return (
     <View
       testID="toast"
-      style={[styles.toast, { marginBottom: insets.bottom + sizes.toastBottomOffset }]}
+      style={[styles.toast, toneStyle, { marginBottom: insets.bottom + sizes.toastBottomOffset }]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="secondaryStrong" color={color} style={styles.message}>
         {message.message}
       </Text>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   toast: {
     // Touches reach the controls under the toast.
     pointerEvents: 'none',
@@ -55,8 +58,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: spacing.gutter,
     padding: spacing.lg,
     borderRadius: radius.card,
-    backgroundColor: colors.toastBackground,
+    borderWidth: borderWidths.thin,
     boxShadow: shadows.floating,
   },
   message: { flex: 1 },
-}));
+});

@@ -11,12 +11,10 @@ const MIN_STROKE_LENGTH = 80;
 const MIN_EXTENT = 40;
 
 function getStrokeLength(stroke: Stroke): number {
-  return stroke
-    .slice(1)
-    .reduce(
-      (sum, { x, y }, index) => sum + Math.hypot(x - stroke[index].x, y - stroke[index].y),
-      0,
-    );
+  return stroke.reduce((sum, point, index) => {
+    const previous = stroke[index - 1] ?? point;
+    return sum + Math.hypot(point.x - previous.x, point.y - previous.y);
+  }, 0);
 }
 
 function getExtent(values: number[]): number {
@@ -33,9 +31,11 @@ export function isValidSignature(strokes: readonly Stroke[]): boolean {
 
 /** Returns SVG path data that smooths `stroke` with quadratic curves through segment midpoints. */
 export function createStrokePath(stroke: Stroke): string {
-  const curves = stroke.map(({ x, y }, index) => {
-    const next = stroke[index + 1] ?? { x, y };
-    return `Q${x} ${y} ${(x + next.x) / 2} ${(y + next.y) / 2}`;
-  });
-  return `M${stroke[0].x} ${stroke[0].y}${curves.join('')}`;
+  return stroke
+    .map(({ x, y }, index) => {
+      const next = stroke[index + 1] ?? { x, y };
+      const curve = `Q${x} ${y} ${(x + next.x) / 2} ${(y + next.y) / 2}`;
+      return index === 0 ? `M${x} ${y}${curve}` : curve;
+    })
+    .join('');
 }
