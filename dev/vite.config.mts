@@ -39,6 +39,8 @@ export default defineConfig(({ mode }) => {
   const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
   return {
     root: path.join(import.meta.dirname, 'browser'),
+    // Concurrent Vite processes must not share a cache directory.
+    cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
     plugins: [workletsPlugin],
     define,
     resolve: {

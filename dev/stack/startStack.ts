@@ -99,6 +99,7 @@ async function startPreview(processes: ProcessGroup, stack: Stack, options: Stac
   const file = getPackageBinary('vite');
   const env = {
     PREVIEW_API_URL: stack.apiUrl,
+    PREVIEW_CACHE_DIRECTORY: path.join(options.stateDirectory, '.vite'),
     PREVIEW_HOT_RELOAD: String(options.previewMode === 'hot-reload'),
   };
   let args = [...VITE_CONFIG_ARGS, '--port', `${options.ports.preview}`, '--strictPort'];
@@ -108,6 +109,7 @@ async function startPreview(processes: ProcessGroup, stack: Stack, options: Stac
       name: 'preview-build',
       file,
       args: ['build', ...VITE_CONFIG_ARGS, ...outputArgs],
+      env,
     });
     args = ['preview', ...args, ...outputArgs];
   }
