@@ -88,13 +88,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   button: {
+    zIndex: 1,
     width: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
   disabled: { opacity: opacities.disabled },
-  // The input overlaps the empty inner edge of each button to keep the control narrow.
+  // The input extends under the empty inner edge of each button to keep the control narrow.
   input: {
     marginHorizontal: -spacing.xs,
     padding: 0,
