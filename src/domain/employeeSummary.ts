@@ -1,0 +1,36 @@
+import { getLineDueStatus, type DueContext, type DueStatus } from './dueState';
+import type { ConfirmState, LineInUse, PpeFile } from './types';
+
+export type EmployeeSummaryKind =
+  'disputed' | 'notReturned' | 'overdue' | 'pending' | 'dueSoon' | 'upToDate' | 'noPpe';
+
+/** The most urgent fact about an employee, and the number of lines or deliveries it covers. */
+export interface EmployeeSummary {
+  kind: EmployeeSummaryKind;
+  count: number;
+}
+
+/** Returns the lines in use, except a terminated employee's disposables, which are never due back. */
+export function getOutstandingLines(file: PpeFile, context: DueContext): LineInUse[] {
+  return file.employee.status === 'terminated'
+    ? file.linesInUse.filter(line => !context.disposableItemIds.has(line.ppeItemId))
+    : file.linesInUse;
+}
+
+export function getEmployeeSummary(file: PpeFile, context: DueContext): EmployeeSummary {
+  const lines = getOutstandingLines(file, context);
+  const countLines = (status: DueStatus) =>
+    lines.filter(line => getLineDueStatus(line, context) === status).length;
+  const countDeliveries = (state: ConfirmState) =>
+    file.unconfirmedDeliveries.filter(delivery => delivery.confirmState === state).length;
+
+  const summariesByUrgency: EmployeeSummary[] = [
+    { kind: 'disputed', count: countDeliveries('disputed') },
+    { kind: 'notReturned', count: file.employee.status === 'terminated' ? lines.length : 0 },
+    { kind: 'overdue', count: countLines('overdue') },
+    { kind: 'pending', count: countDeliveries('pending') },
+    { kind: 'dueSoon', count: countLines('dueSoon') },
+    { kind: 'upToDate', count: lines.length },
+  ];
+  return summariesByUrgency.find(summary => summary.count > 0) ?? { kind: 'noPpe', count: 0 };
+}

@@ -1,0 +1,106 @@
+import type { EndpointOptions } from './baseQuery';
+import {
+  generatedApi,
+  type AlertList,
+  type CompanyList,
+  type Delivery,
+  type GetDeliverySignatureApiArg,
+  type ListAlertsApiArg,
+  type ListTimelineEntriesApiArg,
+  type TimelineEntryList,
+} from './generatedApi';
+
+export const MAX_PAGE_SIZE = 200;
+const TIMELINE_PAGE_SIZE = 20;
+
+type Filter<Arguments> = Omit<Arguments, 'cursor' | 'limit'>;
+type PageCursor = string | null;
+
+const cursorPaging = {
+  initialPageParam: null,
+  getNextPageParam: (page: { nextCursor: PageCursor }) => page.nextCursor,
+};
+
+const listCache: EndpointOptions = { responseCache: 'lists' };
+const historyCache: EndpointOptions = { responseCache: 'history' };
+
+// The sync engine invalidates the Alert and History tags whenever a pull finds a change.
+const snapshotMutation = { extraOptions: { changesSnapshot: true } };
+const companyMutation = { ...snapshotMutation, invalidatesTags: ['Company' as const] };
+const invitationMutation = { invalidatesTags: ['Invitation' as const] };
+
+/** The generated endpoints with their cache behavior, and the endpoints that OpenAPI cannot express. */
+export const api = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getCompany: { providesTags: ['Company'], extraOptions: listCache },
+      getAlertCounts: { providesTags: ['Alert'], extraOptions: listCache },
+      getEmployee: { providesTags: ['History'], extraOptions: historyCache },
+      getDelivery: { providesTags: ['History'], extraOptions: historyCache },
+      listInvitations: { providesTags: ['Invitation'] },
+
+      createCompany: { invalidatesTags: ['Company'] },
+      updateCompany: companyMutation,
+      createUnit: companyMutation,
+      updateUnit: companyMutation,
+      createInvitation: invitationMutation,
+      resendInvitation: invitationMutation,
+      revokeInvitation: invitationMutation,
+      createEmployee: { ...snapshotMutation, ...invitationMutation },
+      updateEmployee: snapshotMutation,
+      createStatusChange: snapshotMutation,
+      voidStatusChange: snapshotMutation,
+      createPpeItem: snapshotMutation,
+      updatePpeItem: snapshotMutation,
+      voidDelivery: snapshotMutation,
+      voidReturn: snapshotMutation,
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listCompanyPages: build.infiniteQuery<CompanyList, void, PageCursor>({
+        infiniteQueryOptions: cursorPaging,
+        query: ({ pageParam }) => ({
+          url: '/companies',
+          params: { cursor: pageParam ?? undefined, limit: MAX_PAGE_SIZE },
+        }),
+        providesTags: ['Company'],
+        extraOptions: listCache,
+      }),
+      listTimelinePages: build.infiniteQuery<
+        TimelineEntryList,
+        Filter<ListTimelineEntriesApiArg>,
+        PageCursor
+      >({
+        infiniteQueryOptions: cursorPaging,
+        query: ({ queryArg: { companyId, employeeId }, pageParam }) => ({
+          url: `/companies/${companyId}/employees/${employeeId}/timeline`,
+          params: { cursor: pageParam ?? undefined, limit: TIMELINE_PAGE_SIZE },
+        }),
+        providesTags: ['History'],
+        extraOptions: historyCache,
+      }),
+      listAlertPages: build.infiniteQuery<AlertList, Filter<ListAlertsApiArg>, PageCursor>({
+        infiniteQueryOptions: cursorPaging,
+        query: ({ queryArg: { companyId, kind, state, urgency, unitId }, pageParam }) => ({
+          url: `/companies/${companyId}/alerts`,
+          params: { kind, state, urgency, unitId, cursor: pageParam ?? undefined },
+        }),
+        providesTags: ['Alert'],
+        extraOptions: listCache,
+      }),
+      /** Gives a data URI for <Image>, which cannot refresh an expired bearer token itself. */
+      getSignatureDataUri: build.query<string, GetDeliverySignatureApiArg>({
+        query: ({ companyId, deliveryId }) => ({
+          url: `/companies/${companyId}/deliveries/${deliveryId}/signature`,
+        }),
+      }),
+      createSignedDelivery: build.mutation<Delivery, { companyId: string; body: FormData }>({
+        query: ({ companyId, body }) => ({
+          url: `/companies/${companyId}/deliveries`,
+          method: 'POST',
+          body,
+        }),
+      }),
+    }),
+  });

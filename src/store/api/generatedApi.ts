@@ -1,0 +1,935 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/healthz` }),
+    }),
+    getReadiness: build.mutation<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({ url: `/readyz`, method: 'GET' }),
+    }),
+    createRegistrationCode: build.mutation<
+      CreateRegistrationCodeApiResponse,
+      CreateRegistrationCodeApiArg
+    >({
+      query: queryArg => ({
+        url: `/auth/registration-codes`,
+        method: 'POST',
+        body: queryArg.emailInput,
+      }),
+    }),
+    registerUser: build.mutation<RegisterUserApiResponse, RegisterUserApiArg>({
+      query: queryArg => ({
+        url: `/auth/register`,
+        method: 'POST',
+        body: queryArg.registrationInput,
+      }),
+    }),
+    logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+      query: queryArg => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginInput }),
+    }),
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: queryArg => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.refreshTokenInput,
+      }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: queryArg => ({
+        url: `/auth/logout`,
+        method: 'POST',
+        body: queryArg.refreshTokenInput,
+      }),
+    }),
+    acceptInvitation: build.mutation<AcceptInvitationApiResponse, AcceptInvitationApiArg>({
+      query: queryArg => ({
+        url: `/auth/invitation-acceptances`,
+        method: 'POST',
+        body: queryArg.invitationAcceptanceInput,
+      }),
+    }),
+    getCurrentUser: build.mutation<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+      query: () => ({ url: `/me`, method: 'GET' }),
+    }),
+    listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
+      query: queryArg => ({
+        url: `/companies`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createCompany: build.mutation<CreateCompanyApiResponse, CreateCompanyApiArg>({
+      query: queryArg => ({ url: `/companies`, method: 'POST', body: queryArg.companyInput }),
+    }),
+    getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
+      query: queryArg => ({ url: `/companies/${queryArg.companyId}` }),
+    }),
+    updateCompany: build.mutation<UpdateCompanyApiResponse, UpdateCompanyApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}`,
+        method: 'PATCH',
+        body: queryArg.companyPatch,
+      }),
+    }),
+    createUnit: build.mutation<CreateUnitApiResponse, CreateUnitApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/units`,
+        method: 'POST',
+        body: queryArg.unitInput,
+      }),
+    }),
+    updateUnit: build.mutation<UpdateUnitApiResponse, UpdateUnitApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/units/${queryArg.unitId}`,
+        method: 'PATCH',
+        body: queryArg.unitPatch,
+      }),
+    }),
+    listInvitations: build.query<ListInvitationsApiResponse, ListInvitationsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/invitations`,
+        params: {
+          employeeId: queryArg.employeeId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/invitations`,
+        method: 'POST',
+        body: queryArg.invitationInput,
+      }),
+    }),
+    resendInvitation: build.mutation<ResendInvitationApiResponse, ResendInvitationApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/invitations/${queryArg.invitationId}/resend`,
+        method: 'POST',
+      }),
+    }),
+    revokeInvitation: build.mutation<RevokeInvitationApiResponse, RevokeInvitationApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/invitations/${queryArg.invitationId}/revoke`,
+        method: 'POST',
+      }),
+    }),
+    getSnapshot: build.mutation<GetSnapshotApiResponse, GetSnapshotApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/snapshot`,
+        method: 'GET',
+        params: {
+          unitId: queryArg.unitId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees`,
+        params: {
+          query: queryArg.query,
+          status: queryArg.status,
+          unitId: queryArg.unitId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createEmployee: build.mutation<CreateEmployeeApiResponse, CreateEmployeeApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees`,
+        method: 'POST',
+        body: queryArg.employeeInput,
+      }),
+    }),
+    getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees/${queryArg.employeeId}`,
+      }),
+    }),
+    updateEmployee: build.mutation<UpdateEmployeeApiResponse, UpdateEmployeeApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees/${queryArg.employeeId}`,
+        method: 'PUT',
+        body: queryArg.employeeUpdate,
+      }),
+    }),
+    listTimelineEntries: build.query<ListTimelineEntriesApiResponse, ListTimelineEntriesApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees/${queryArg.employeeId}/timeline`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createStatusChange: build.mutation<CreateStatusChangeApiResponse, CreateStatusChangeApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees/${queryArg.employeeId}/status-changes`,
+        method: 'POST',
+        body: queryArg.statusChangeInput,
+      }),
+    }),
+    voidStatusChange: build.mutation<VoidStatusChangeApiResponse, VoidStatusChangeApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees/${queryArg.employeeId}/status-changes/${queryArg.statusChangeId}/void`,
+        method: 'POST',
+        body: queryArg.voidInput,
+      }),
+    }),
+    listPpeItems: build.query<ListPpeItemsApiResponse, ListPpeItemsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/ppe-items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createPpeItem: build.mutation<CreatePpeItemApiResponse, CreatePpeItemApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/ppe-items`,
+        method: 'POST',
+        body: queryArg.ppeItemInput,
+      }),
+    }),
+    updatePpeItem: build.mutation<UpdatePpeItemApiResponse, UpdatePpeItemApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/ppe-items/${queryArg.ppeItemId}`,
+        method: 'PUT',
+        body: queryArg.ppeItemInput,
+      }),
+    }),
+    createDelivery: build.mutation<CreateDeliveryApiResponse, CreateDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries`,
+        method: 'POST',
+        body: queryArg.deliveryInput,
+      }),
+    }),
+    getDelivery: build.query<GetDeliveryApiResponse, GetDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}`,
+      }),
+    }),
+    getDeliverySignature: build.query<GetDeliverySignatureApiResponse, GetDeliverySignatureApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/signature`,
+      }),
+    }),
+    voidDelivery: build.mutation<VoidDeliveryApiResponse, VoidDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/void`,
+        method: 'POST',
+        body: queryArg.voidInput,
+      }),
+    }),
+    createReturn: build.mutation<CreateReturnApiResponse, CreateReturnApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/returns`,
+        method: 'POST',
+        body: queryArg.returnInput,
+      }),
+    }),
+    voidReturn: build.mutation<VoidReturnApiResponse, VoidReturnApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/returns/${queryArg.returnId}/void`,
+        method: 'POST',
+        body: queryArg.voidInput,
+      }),
+    }),
+    listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/alerts`,
+        params: {
+          kind: queryArg.kind,
+          state: queryArg.state,
+          urgency: queryArg.urgency,
+          unitId: queryArg.unitId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getAlertCounts: build.query<GetAlertCountsApiResponse, GetAlertCountsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/alert-counts`,
+        params: {
+          unitId: queryArg.unitId,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type GetHealthApiResponse = unknown;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = unknown;
+export type GetReadinessApiArg = void;
+export type CreateRegistrationCodeApiResponse = unknown;
+export type CreateRegistrationCodeApiArg = {
+  emailInput: EmailInput;
+};
+export type RegisterUserApiResponse = /** status 201 Created. */ TokenPair;
+export type RegisterUserApiArg = {
+  registrationInput: RegistrationInput;
+};
+export type LogInApiResponse = /** status 200 OK. */ TokenPair;
+export type LogInApiArg = {
+  loginInput: LoginInput;
+};
+export type RefreshTokensApiResponse = /** status 200 OK. */ TokenPair;
+export type RefreshTokensApiArg = {
+  refreshTokenInput: RefreshTokenInput;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = {
+  refreshTokenInput: RefreshTokenInput;
+};
+export type AcceptInvitationApiResponse = /** status 200 OK. */ TokenPair;
+export type AcceptInvitationApiArg = {
+  invitationAcceptanceInput: InvitationAcceptanceInput;
+};
+export type GetCurrentUserApiResponse = /** status 200 OK. */ User;
+export type GetCurrentUserApiArg = void;
+export type ListCompaniesApiResponse = /** status 200 OK. */ CompanyList;
+export type ListCompaniesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCompanyApiResponse = /** status 201 Created. */ Company;
+export type CreateCompanyApiArg = {
+  companyInput: CompanyInput;
+};
+export type GetCompanyApiResponse = /** status 200 OK. */ Company;
+export type GetCompanyApiArg = {
+  companyId: Id;
+};
+export type UpdateCompanyApiResponse = /** status 200 OK. */ Company;
+export type UpdateCompanyApiArg = {
+  companyId: Id;
+  companyPatch: CompanyPatch;
+};
+export type CreateUnitApiResponse = /** status 201 Created. */ Unit;
+export type CreateUnitApiArg = {
+  companyId: Id;
+  unitInput: UnitInput;
+};
+export type UpdateUnitApiResponse = /** status 200 OK. */ Unit;
+export type UpdateUnitApiArg = {
+  companyId: Id;
+  unitId: Id;
+  unitPatch: UnitPatch;
+};
+export type ListInvitationsApiResponse = /** status 200 OK. */ InvitationList;
+export type ListInvitationsApiArg = {
+  companyId: Id;
+  employeeId?: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateInvitationApiResponse = /** status 201 Created. */ Invitation;
+export type CreateInvitationApiArg = {
+  companyId: Id;
+  invitationInput: InvitationInput;
+};
+export type ResendInvitationApiResponse = /** status 200 OK. */ Invitation;
+export type ResendInvitationApiArg = {
+  companyId: Id;
+  invitationId: Id;
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  companyId: Id;
+  invitationId: Id;
+};
+export type GetSnapshotApiResponse = /** status 200 OK. */ SnapshotPage;
+export type GetSnapshotApiArg = {
+  companyId: Id;
+  unitId?: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type ListEmployeesApiResponse = /** status 200 OK. */ EmployeeList;
+export type ListEmployeesApiArg = {
+  companyId: Id;
+  query?: string;
+  status?: EmployeeStatus;
+  unitId?: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateEmployeeApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Employee
+  | /** status 201 Created. */ Employee;
+export type CreateEmployeeApiArg = {
+  companyId: Id;
+  employeeInput: EmployeeInput;
+};
+export type GetEmployeeApiResponse = /** status 200 OK. */ PpeFile;
+export type GetEmployeeApiArg = {
+  companyId: Id;
+  employeeId: Id;
+};
+export type UpdateEmployeeApiResponse = /** status 200 OK. */ Employee;
+export type UpdateEmployeeApiArg = {
+  companyId: Id;
+  employeeId: Id;
+  employeeUpdate: EmployeeUpdate;
+};
+export type ListTimelineEntriesApiResponse = /** status 200 OK. */ TimelineEntryList;
+export type ListTimelineEntriesApiArg = {
+  companyId: Id;
+  employeeId: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateStatusChangeApiResponse = /** status 201 Created. */ StatusChange;
+export type CreateStatusChangeApiArg = {
+  companyId: Id;
+  employeeId: Id;
+  statusChangeInput: StatusChangeInput;
+};
+export type VoidStatusChangeApiResponse = /** status 200 OK. */ StatusChange;
+export type VoidStatusChangeApiArg = {
+  companyId: Id;
+  employeeId: Id;
+  statusChangeId: Id;
+  voidInput: VoidInput;
+};
+export type ListPpeItemsApiResponse = /** status 200 OK. */ PpeItemList;
+export type ListPpeItemsApiArg = {
+  companyId: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type CreatePpeItemApiResponse = /** status 201 Created. */ PpeItem;
+export type CreatePpeItemApiArg = {
+  companyId: Id;
+  ppeItemInput: PpeItemInput;
+};
+export type UpdatePpeItemApiResponse = /** status 200 OK. */ PpeItem;
+export type UpdatePpeItemApiArg = {
+  companyId: Id;
+  ppeItemId: Id;
+  ppeItemInput: PpeItemInput;
+};
+export type CreateDeliveryApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Delivery
+  | /** status 201 Created. */ Delivery;
+export type CreateDeliveryApiArg = {
+  companyId: Id;
+  deliveryInput: DeliveryInput;
+};
+export type GetDeliveryApiResponse = /** status 200 OK. */ Delivery;
+export type GetDeliveryApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+};
+export type GetDeliverySignatureApiResponse = /** status 200 OK. */ Blob;
+export type GetDeliverySignatureApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+};
+export type VoidDeliveryApiResponse = /** status 200 OK. */ Delivery;
+export type VoidDeliveryApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+  voidInput: VoidInput;
+};
+export type CreateReturnApiResponse =
+  | /** status 200 The id was already stored with the same content. */ PpeReturn
+  | /** status 201 Created. */ PpeReturn;
+export type CreateReturnApiArg = {
+  companyId: Id;
+  returnInput: ReturnInput;
+};
+export type VoidReturnApiResponse = /** status 200 OK. */ PpeReturn;
+export type VoidReturnApiArg = {
+  companyId: Id;
+  returnId: Id;
+  voidInput: VoidInput;
+};
+export type ListAlertsApiResponse = /** status 200 OK. */ AlertList;
+export type ListAlertsApiArg = {
+  companyId: Id;
+  kind?: AlertKind;
+  state?: AlertState;
+  urgency?: AlertUrgency;
+  unitId?: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type GetAlertCountsApiResponse = /** status 200 OK. */ AlertCounts;
+export type GetAlertCountsApiArg = {
+  companyId: Id;
+  unitId?: Id;
+};
+export type ApiError = {
+  /** Stable identifier, such as employee_terminated. */
+  code: string;
+  /** The sentence for the user. */
+  message: string;
+  /** A message for each refused field, by dotted path such as lines.0.quantity. */
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type EmailAddress = string;
+export type EmailInput = {
+  email: EmailAddress;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type OneTimeCode = string;
+export type Name = string;
+export type RegistrationInput = {
+  email: EmailAddress;
+  code: OneTimeCode;
+  name: Name;
+  /** 10 characters to 72 bytes. */
+  password: string;
+};
+export type LoginInput = {
+  email: EmailAddress;
+  password: string;
+};
+export type RefreshTokenInput = {
+  refreshToken: string;
+};
+export type InvitationAcceptanceInput = {
+  email: EmailAddress;
+  code: OneTimeCode;
+  name?: Name;
+  password: string;
+};
+export type Id = string;
+export type Locale = 'en' | 'pt-BR';
+export type User = {
+  id: Id;
+  email: string;
+  name: string;
+  locale: Locale;
+  canCreateCompany: boolean;
+};
+export type Unit = {
+  id: Id;
+  companyId: Id;
+  name: string;
+  archived: boolean;
+};
+export type Role = 'admin' | 'technician' | 'employee';
+export type Company = {
+  id: Id;
+  name: string;
+  taxId: string;
+  timeZone: string;
+  country: string;
+  locale: Locale;
+  alertLeadDays: number;
+  archived: boolean;
+  createdAt: string;
+  units: Unit[];
+  /** The role of the caller. */
+  role: Role;
+  /** The employee record linked to the caller. */
+  employeeId: Id | null;
+};
+export type CompanyList = {
+  items: Company[];
+  nextCursor: string | null;
+};
+export type CompanyInput = {
+  name: Name;
+  taxId: string;
+  /** IANA time zone. */
+  timeZone: string;
+  /** ISO 3166-1 alpha-2 code, used to read national phone numbers. */
+  country: string;
+  locale: Locale;
+  unitNames: Name[];
+};
+export type LeadDays = number;
+export type CompanyPatch = {
+  name?: Name;
+  taxId?: string;
+  /** IANA time zone. */
+  timeZone?: string;
+  /** ISO 3166-1 alpha-2 code, used to read national phone numbers. */
+  country?: string;
+  locale?: Locale;
+  alertLeadDays?: LeadDays;
+  archived?: boolean;
+};
+export type UnitInput = {
+  name: Name;
+};
+export type UnitPatch = {
+  name?: Name;
+  archived?: boolean;
+};
+export type Invitation = {
+  id: Id;
+  email: string;
+  role: Role;
+  employeeId: Id | null;
+  expiresAt: string;
+  createdAt: string;
+};
+export type InvitationList = {
+  items: Invitation[];
+  nextCursor: string | null;
+};
+export type InvitationInput = {
+  email: EmailAddress;
+  role: Role;
+  /** Required for the role employee, refused for any other. */
+  employeeId?: Id;
+};
+export type CalendarDate = string;
+export type EmployeeStatus = 'active' | 'on_leave' | 'terminated';
+export type Employee = {
+  id: Id;
+  companyId: Id;
+  unitId: Id;
+  name: string;
+  registrationNo: string;
+  jobTitle: string;
+  /** E.164. */
+  phone: string | null;
+  hireDate: CalendarDate | null;
+  status: EmployeeStatus;
+  userId: Id | null;
+  createdAt: string;
+};
+export type PpeCategory =
+  'head' | 'eyes' | 'hearing' | 'respiratory' | 'hands' | 'feet' | 'body' | 'fall' | 'other';
+export type LineInUse = {
+  id: Id;
+  deliveryId: Id;
+  deliveredAt: string;
+  ppeItemId: Id;
+  itemName: string;
+  category: PpeCategory;
+  certificateNo: string;
+  remainingQuantity: number;
+  size: string | null;
+  lot: string | null;
+  dueReplaceDate: CalendarDate | null;
+};
+export type ConfirmState = 'pending' | 'confirmed' | 'disputed';
+export type UserReference = {
+  id: Id;
+  name: string;
+};
+export type DeliveredItem = {
+  id: Id;
+  ppeItemId: Id;
+  itemName: string;
+  certificateNo: string;
+  quantity: number;
+  size: string | null;
+};
+export type UnconfirmedDelivery = {
+  id: Id;
+  deliveredAt: string;
+  confirmState: ConfirmState;
+  revision: number;
+  disputeNote: string | null;
+  acknowledgementVersion: number;
+  recordedBy: UserReference;
+  lines: DeliveredItem[];
+};
+export type PpeFile = {
+  employee: Employee;
+  linesInUse: LineInUse[];
+  unconfirmedDeliveries: UnconfirmedDelivery[];
+  /** The last delivered size, by ppeItemId. */
+  lastSizes: {
+    [key: string]: string;
+  };
+};
+export type PpeItem = {
+  id: Id;
+  companyId: Id;
+  name: string;
+  category: PpeCategory;
+  certificateNo: string;
+  certificateExpiry: CalendarDate | null;
+  replaceIntervalDays: number | null;
+  alertLeadDays: number | null;
+  manufacturer: string | null;
+  sizes: string[];
+  disposable: boolean;
+  archived: boolean;
+};
+export type Acknowledgement = {
+  version: number;
+  text: string;
+};
+export type SnapshotReferenceData = {
+  company: Company;
+  ppeItems: PpeItem[];
+  acknowledgement: Acknowledgement;
+};
+export type SnapshotPage = {
+  /** Pass it to the next request. */
+  cursor: string;
+  hasMore: boolean;
+  /** True when the feed starts from the beginning and the client must drop its copy. */
+  isReset: boolean;
+  serverTime: string;
+  ppeFiles: PpeFile[];
+  /** Employees who left the unit. */
+  removedEmployeeIds: Id[];
+  /** Present when it changed after the cursor. */
+  referenceData?: SnapshotReferenceData;
+};
+export type EmployeeList = {
+  items: Employee[];
+  nextCursor: string | null;
+};
+export type EmployeeInput = {
+  /** Makes the request idempotent. */
+  id?: Id;
+  name: Name;
+  registrationNo: string;
+  jobTitle: Name;
+  unitId: Id;
+  /** National or international format. */
+  phone?: string | null;
+  hireDate: CalendarDate;
+  inviteEmail?: EmailAddress | null;
+};
+export type EmployeeUpdate = {
+  name: Name;
+  registrationNo: string;
+  jobTitle: Name;
+  unitId: Id;
+  /** National or international format. */
+  phone?: string | null;
+  hireDate: CalendarDate | null;
+};
+export type TimelineEntryKind = 'delivery' | 'return' | 'status_change' | 'assignment_change';
+export type ConfirmMethod = 'online' | 'onsite';
+export type ConfirmChannel = 'signature' | 'account' | 'link';
+export type Voiding = {
+  reason: string;
+  at: string;
+  by: UserReference;
+};
+export type LineState = 'in_use' | 'returned' | 'replaced';
+export type ReturnReason = 'worn' | 'damaged' | 'lost' | 'expired' | 'termination';
+export type ReturnCondition = 'good' | 'worn' | 'unusable';
+export type PpeReturn = {
+  id: Id;
+  employeeId: Id;
+  lineId: Id;
+  itemName: string;
+  category: PpeCategory;
+  quantity: number;
+  reason: ReturnReason;
+  condition: ReturnCondition | null;
+  returnedAt: string;
+  recordedAt: string;
+  recordedBy: UserReference;
+  replacementDeliveryId: Id | null;
+  voiding: Voiding | null;
+};
+export type DeliveryLine = {
+  id: Id;
+  deliveryId: Id;
+  ppeItemId: Id;
+  itemName: string;
+  category: PpeCategory;
+  certificateNo: string;
+  quantity: number;
+  remainingQuantity: number;
+  size: string | null;
+  lot: string | null;
+  productExpiry: CalendarDate | null;
+  dueReplaceDate: CalendarDate | null;
+  state: LineState;
+  closedAt: string | null;
+  closeReason: ReturnReason | null;
+  replacedByLineId: Id | null;
+  /** The return of the line that this one replaced. */
+  replacedReturn: PpeReturn | null;
+};
+export type Delivery = {
+  id: Id;
+  companyId: Id;
+  employeeId: Id;
+  unitName: string;
+  jobTitle: string;
+  deliveredAt: string;
+  recordedAt: string;
+  byUserId: Id;
+  recordedBy: UserReference;
+  lat: number | null;
+  lng: number | null;
+  /** Location not captured, in the language of the request, when lat and lng are null. */
+  locationNote: string | null;
+  confirmMethod: ConfirmMethod;
+  confirmState: ConfirmState;
+  confirmChannel: ConfirmChannel | null;
+  confirmedAt: string | null;
+  /** Path of the signature download, relative to the API address. */
+  signatureFileUrl: string | null;
+  disputeNote: string | null;
+  revision: number;
+  acknowledgement: Acknowledgement;
+  voiding: Voiding | null;
+  lines: DeliveryLine[];
+};
+export type StatusChangeState = 'scheduled' | 'applied' | 'cancelled' | 'voided';
+export type StatusChange = {
+  id: Id;
+  employeeId: Id;
+  from: EmployeeStatus;
+  to: EmployeeStatus;
+  effectiveDate: CalendarDate;
+  reason: string;
+  state: StatusChangeState;
+  byUserId: Id;
+  recordedBy: UserReference;
+  at: string;
+  voiding: Voiding | null;
+};
+export type AssignmentChange = {
+  id: Id;
+  fromUnitName: string;
+  toUnitName: string;
+  fromJobTitle: string;
+  toJobTitle: string;
+  recordedBy: UserReference;
+  at: string;
+};
+export type TimelineEntry = {
+  id: Id;
+  kind: TimelineEntryKind;
+  at: string;
+  delivery?: Delivery;
+  ppeReturn?: PpeReturn;
+  statusChange?: StatusChange;
+  assignmentChange?: AssignmentChange;
+};
+export type TimelineEntryList = {
+  items: TimelineEntry[];
+  nextCursor: string | null;
+};
+export type Note = string;
+export type StatusChangeInput = {
+  to: EmployeeStatus;
+  effectiveDate: CalendarDate;
+  reason: Note;
+};
+export type VoidInput = {
+  reason: Note;
+};
+export type PpeItemList = {
+  items: PpeItem[];
+  nextCursor: string | null;
+};
+export type Size = string;
+export type PpeItemInput = {
+  name: Name;
+  category: PpeCategory;
+  certificateNo: string;
+  certificateExpiry?: CalendarDate | null;
+  replaceIntervalDays?: number | null;
+  /** Overrides the lead days of the company. */
+  alertLeadDays?: LeadDays | null;
+  manufacturer?: string | null;
+  sizes?: Size[];
+  disposable?: boolean;
+  archived?: boolean;
+};
+export type Quantity = number;
+export type ReplacedLineInput = {
+  returnId: Id;
+  lineId: Id;
+  /** Defaults to all that is left of the line. */
+  quantity?: Quantity;
+  reason: ReturnReason;
+  /** Ignored when the reason is lost. */
+  condition?: ReturnCondition | null;
+};
+export type DeliveryLineInput = {
+  id: Id;
+  ppeItemId: Id;
+  quantity: Quantity;
+  /** As displayed to the employee. Defaults to the current name. */
+  itemName?: Name;
+  /** As displayed to the employee. Defaults to the current certificate. */
+  certificateNo?: string;
+  lot?: string | null;
+  /** Defaults to the last size of this item that the employee received. */
+  size?: Size | null;
+  productExpiry?: CalendarDate | null;
+  replacedLine?: ReplacedLineInput;
+};
+export type DeliveryInput = {
+  id: Id;
+  employeeId: Id;
+  deliveredAt: string;
+  confirmMethod: ConfirmMethod;
+  /** When the employee signed on site. Defaults to the time of the request. */
+  signedAt?: string;
+  acknowledgementVersion?: number;
+  lat?: number | null;
+  lng?: number | null;
+  lines: DeliveryLineInput[];
+};
+export type ReturnInput = {
+  id: Id;
+  lineId: Id;
+  quantity: Quantity;
+  reason: ReturnReason;
+  /** Ignored when the reason is lost. */
+  condition?: ReturnCondition | null;
+  returnedAt: string;
+};
+export type AlertKind = 'replacement_due' | 'certificate_expiry';
+export type AlertState = 'open' | 'resolved';
+export type AlertEmployee = {
+  id: Id;
+  name: string;
+  status: EmployeeStatus;
+};
+export type Alert = {
+  id: Id;
+  companyId: Id;
+  kind: AlertKind;
+  /** The line for replacement_due, the item for certificate_expiry. */
+  refId: Id;
+  dueDate: CalendarDate;
+  state: AlertState;
+  notifiedAt: string | null;
+  ppeItemId: Id;
+  itemName: string;
+  category: PpeCategory;
+  certificateNo: string;
+  /** Null for certificate_expiry. */
+  employee: AlertEmployee | null;
+};
+export type AlertList = {
+  items: Alert[];
+  nextCursor: string | null;
+};
+export type AlertUrgency = 'overdue' | 'upcoming';
+export type UrgencyCounts = {
+  overdue: number;
+  upcoming: number;
+};
+export type AlertCounts = {
+  replacementDue: UrgencyCounts;
+  certificateExpiry: UrgencyCounts;
+};

@@ -1,0 +1,28 @@
+import { api } from './api';
+
+export {
+  isApiError,
+  isOfflineError,
+  type ApiResponseError,
+  type OfflineError,
+  type RequestError,
+} from './requestError';
+
+// Deliveries and returns have no hook: they are written through the sync queue.
+export const {
+  useCreateRegistrationCodeMutation,
+  useGetCompanyQuery,
+  useCreateCompanyMutation,
+  useUpdateCompanyMutation,
+  useCreateUnitMutation,
+  useUpdateUnitMutation,
+  useGetEmployeeQuery,
+  useCreateEmployeeMutation,
+  useUpdateEmployeeMutation,
+  useCreatePpeItemMutation,
+  useUpdatePpeItemMutation,
+  useGetDeliveryQuery,
+  useGetSignatureDataUriQuery,
+  useVoidDeliveryMutation,
+  useVoidReturnMutation,
+} = api;

@@ -1,0 +1,58 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+
+import type { AppServices } from '../services/AppServices';
+import { api } from './api/api';
+import { createRootReducer } from './rootReducer';
+import { restoreSession } from './session/authThunks';
+import { scopeSelected } from './slices/activeScope';
+import { connectionChanged } from './slices/connection';
+import type { StoreContext } from './types';
+
+/**
+ * Creates the store and starts restoring the stored session. The auth status leaves "restoring"
+ * once preferences, scope, snapshot and queue are loaded, so no PersistGate is needed.
+ */
+export function createAppStore(services: AppServices) {
+  const context: StoreContext = {
+    services,
+    session: null,
+    sessionCleanup: Promise.resolve(),
+    isDisposed: false,
+  };
+
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    actionCreator: scopeSelected,
+    effect: () => context.session?.syncEngine.synchronize(),
+  });
+  listener.startListening({
+    actionCreator: connectionChanged,
+    effect: ({ payload }) => context.session?.syncEngine.handleConnectionChange(payload.isOffline),
+  });
+
+  const store = configureStore({
+    reducer: createRootReducer(services.keyValueStore),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // Both checks traverse the whole snapshot on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, listener.middleware),
+  });
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+
+  /** Stops every request and timer without signing out, and completes the pending writes. */
+  async function dispose(): Promise<void> {
+    context.isDisposed = true;
+    await context.session?.stop();
+    await context.sessionCleanup;
+    store.dispatch(api.util.resetApiState());
+    await persistor.flush();
+  }
+
+  return Object.assign(store, { dispose });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

@@ -1,0 +1,74 @@
+import type { LoginInput, RegistrationInput, TokenPair, User } from '../../domain/types';
+import { api } from '../api/api';
+import { sendRequest } from '../api/requests';
+import { signedOut } from '../slices/auth';
+import { createUserStorage } from '../storage/userStorage';
+import type { AppThunk } from '../types';
+import { endSession, startSession } from './session';
+
+/** Resumes the stored session without a request, or signs out. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      const [user, tokens] = await Promise.all([
+        createUserStorage(services.keyValueStore).loadUser(),
+        services.tokenStore.loadTokens(),
+      ]);
+      // The iOS keychain outlives an uninstall, so tokens without a stored user are stale.
+      await dispatch(
+        user !== null && tokens !== null
+          ? startSession(user, tokens)
+          : endSession({ hasSessionExpired: false }),
+      );
+    } catch (error) {
+      // A read failure can be transient, so the stored session is kept for the next start.
+      console.warn(error);
+      dispatch(signedOut({ hasSessionExpired: false }));
+    }
+  };
+}
+
+function signInWithTokens(tokens: TokenPair): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    const { data: user, error } = await dispatch(
+      sendRequest<User>({ url: '/me' }, { accessToken: tokens.accessToken }),
+    );
+    if (error !== undefined) {
+      throw error;
+    }
+    await context.sessionCleanup;
+    // The user row is written last: a crash must not pair these tokens with another user.
+    const userStorage = createUserStorage(context.services.keyValueStore);
+    await userStorage.clearUser();
+    await context.services.tokenStore.saveTokens(tokens);
+    await userStorage.saveUser(user);
+    await dispatch(startSession(user, tokens));
+  };
+}
+
+/** Rejects with a RequestError, or with an Error when the device cannot store the session. */
+export function signIn(loginInput: LoginInput): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const request = api.endpoints.logIn.initiate({ loginInput }, { track: false });
+    await dispatch(signInWithTokens(await dispatch(request).unwrap()));
+  };
+}
+
+/** Creates an account and signs in. Rejects as signIn does. */
+export function register(registrationInput: RegistrationInput): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const request = api.endpoints.registerUser.initiate({ registrationInput }, { track: false });
+    await dispatch(signInWithTokens(await dispatch(request).unwrap()));
+  };
+}
+
+/** Works offline and never rejects. Unsent entries stay stored for this user's next sign-in. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { session }) => {
+    await dispatch(endSession({ hasSessionExpired: false }));
+    if (session !== null) {
+      const refreshTokenInput = { refreshToken: session.tokens.refreshToken };
+      dispatch(api.endpoints.logOut.initiate({ refreshTokenInput }, { track: false }));
+    }
+  };
+}

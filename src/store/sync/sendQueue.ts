@@ -1,0 +1,124 @@
+import {
+  findDependentEntries,
+  type QueueEntry,
+  type QueueEntryState,
+  type QueueFailure,
+} from '../../domain/queueEntry';
+import { UnreadableFileError } from '../../services/FileUploader';
+import { api } from '../api/api';
+import { isApiError, isRefusal, OFFLINE_ERROR } from '../api/requestError';
+import { selectAllQueueEntries } from '../selectors/queue';
+import { entryUpdated } from '../slices/syncQueue';
+import { deleteSignatureFile } from './entryPersistence';
+import type { SyncContext } from './syncContext';
+
+const MAX_SERVER_ERROR_COUNT = 5;
+const UNTRACKED = { track: false };
+
+async function postEntry(
+  entry: QueueEntry,
+  { dispatch, services }: SyncContext,
+): Promise<{ id: string }> {
+  const { createDelivery, createSignedDelivery, createReturn } = api.endpoints;
+  const { companyId } = entry;
+  switch (entry.kind) {
+    case 'delivery': {
+      if (entry.signatureFileName === null) {
+        const request = { companyId, deliveryInput: entry.input };
+        return dispatch(createDelivery.initiate(request, UNTRACKED)).unwrap();
+      }
+      const body = await services.fileUploader.createMultipartBody({
+        jsonPartName: 'delivery',
+        json: entry.input,
+        filePartName: 'signature',
+        fileName: entry.signatureFileName,
+      });
+      return dispatch(createSignedDelivery.initiate({ companyId, body }, UNTRACKED)).unwrap();
+    }
+    case 'return': {
+      const request = { companyId, returnInput: entry.input };
+      return dispatch(createReturn.initiate(request, UNTRACKED)).unwrap();
+    }
+  }
+}
+
+/**
+ * Resolves to whether the new state is durable. After a failed write the row stays pending, and
+ * the next start repeats an idempotent request, so a full disk does not block the queue.
+ */
+async function setEntryState(entry: QueueEntry, state: QueueEntryState, context: SyncContext) {
+  const updatedEntry = { ...entry, state };
+  const isSaved = await context.queueStorage.saveEntry(updatedEntry).then(
+    () => true,
+    () => false,
+  );
+  context.dispatch(entryUpdated(updatedEntry));
+  return isSaved;
+}
+
+/** Resolves to the permanent failure that `error` means, or rethrows it for a retry with backoff. */
+async function resolveFailure(
+  error: unknown,
+  entry: QueueEntry,
+  context: SyncContext,
+): Promise<QueueFailure> {
+  if (error instanceof UnreadableFileError) {
+    return { reason: 'unreadableSignature' };
+  }
+  if (isRefusal(error) && error.status !== 401) {
+    return { reason: 'refused', code: error.code, message: error.message };
+  }
+  if (isApiError(error) && error.status === 500 && entry.state.status === 'pending') {
+    // During an outage this rejects, and the 500 is not attributed to the entry.
+    await context.dispatch(api.endpoints.getReadiness.initiate(undefined, UNTRACKED)).unwrap();
+    const serverErrorCount = entry.state.serverErrorCount + 1;
+    if (serverErrorCount >= MAX_SERVER_ERROR_COUNT) {
+      return { reason: 'serverError' };
+    }
+    await setEntryState(entry, { status: 'pending', serverErrorCount }, context);
+  }
+  throw error;
+}
+
+async function sendEntry(entry: QueueEntry, context: SyncContext): Promise<void> {
+  try {
+    const record = await postEntry(entry, context);
+    // Only the API echoes the id. Any other successful reply is not an acknowledgement.
+    if (record?.id !== entry.id) {
+      throw OFFLINE_ERROR;
+    }
+  } catch (error) {
+    const failure = await resolveFailure(error, entry, context);
+    await setEntryState(entry, { status: 'failed', failure }, context);
+    return;
+  }
+  const snapshotRevision = context.getState().snapshot.snapshot?.revision ?? 0;
+  if (await setEntryState(entry, { status: 'acknowledged', snapshotRevision }, context)) {
+    await deleteSignatureFile(entry, context.services);
+  }
+}
+
+async function failDependentEntries(context: SyncContext): Promise<void> {
+  const entries = selectAllQueueEntries(context.getState());
+  for (const failedEntry of entries.filter(entry => entry.state.status === 'failed')) {
+    const failure: QueueFailure = { reason: 'dependencyFailed', entryId: failedEntry.id };
+    for (const dependent of findDependentEntries(failedEntry, entries)) {
+      if (dependent.state.status === 'pending') {
+        await setEntryState(dependent, { status: 'failed', failure }, context);
+      }
+    }
+  }
+}
+
+/** Sends the pending entries one at a time, in order. Rejects when one of them needs a retry. */
+export async function sendQueue(context: SyncContext): Promise<void> {
+  while (true) {
+    await failDependentEntries(context);
+    const entries = selectAllQueueEntries(context.getState());
+    const nextEntry = entries.find(entry => entry.state.status === 'pending');
+    if (nextEntry === undefined) {
+      return;
+    }
+    await sendEntry(nextEntry, context);
+  }
+}

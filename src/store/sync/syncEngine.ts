@@ -1,0 +1,167 @@
+import { shallowEqual } from 'react-redux';
+
+import { api } from '../api/api';
+import { TAG_TYPES } from '../api/baseApi';
+import { isApiError, isOfflineError, isRefusal, OFFLINE_ERROR } from '../api/requestError';
+import { selectActiveScope } from '../selectors/scope';
+import { userLoaded } from '../slices/auth';
+import { syncFailed } from '../slices/snapshot';
+import { createUserStorage } from '../storage/userStorage';
+import type { AppDispatch } from '../types';
+import { createDateTimer } from './dateTimer';
+import { pullSnapshot } from './pullSnapshot';
+import { sendQueue } from './sendQueue';
+import type { SyncContext } from './syncContext';
+
+export const SYNC_INTERVAL_MS = 60_000;
+const INITIAL_BACKOFF_MS = 2_000;
+
+/** Runs one pass at a time: send the queue, pull the snapshot, invalidate the queries. */
+export interface SyncEngine {
+  start(): void;
+  /** Resolves when a pass that started after this call has ended. Never rejects. */
+  synchronize(): Promise<void>;
+  /** As synchronize, and refetches every query even when the pull finds no change. */
+  refresh(): Promise<void>;
+  handleConnectionChange(isOffline: boolean): void;
+  /** Stores the last-synced time, which a pull without changes does not write. */
+  saveSyncTimes(): void;
+  /** Call after aborting the context's signal. Resolves when the current pass has ended. */
+  stop(): Promise<void>;
+}
+
+/** Doubles per failure up to the sync interval. The jitter spreads the retries of many devices. */
+function getBackoffDelay(failureCount: number): number {
+  const ceiling = Math.min(SYNC_INTERVAL_MS, INITIAL_BACKOFF_MS * 2 ** (failureCount - 1));
+  return ceiling * (0.5 + Math.random() / 2);
+}
+
+async function reloadUser({ dispatch, getState, services }: SyncContext): Promise<void> {
+  const request = api.endpoints.getCurrentUser.initiate(undefined, { track: false });
+  const user = await dispatch(request).unwrap();
+  const currentUser = getState().auth.user;
+  if (user?.id !== currentUser?.id) {
+    throw OFFLINE_ERROR;
+  }
+  if (!shallowEqual(user, currentUser)) {
+    dispatch(userLoaded(user));
+    await createUserStorage(services.keyValueStore).saveUser(user);
+  }
+}
+
+export function createSyncEngine(sessionContext: SyncContext): SyncEngine {
+  const { getState, signal, snapshotStorage } = sessionContext;
+  // A step that outlives its session must not change the next user's state or use their token.
+  const dispatch: AppDispatch = (action: Parameters<AppDispatch>[0]) => {
+    if (signal.aborted) {
+      throw new Error('dispatch was called after the session ended');
+    }
+    return sessionContext.dispatch(action);
+  };
+  const context = { ...sessionContext, dispatch };
+  const dateTimer = createDateTimer(context);
+
+  let lastTask = Promise.resolve();
+  let waitingPass: Promise<void> | null = null;
+  let passTimer: ReturnType<typeof setTimeout> | undefined;
+  let isPassRunning = false;
+  let failureCount = 0;
+  let isUserStale = true;
+  let areQueriesStale = false;
+
+  function schedulePass(delay: number): void {
+    clearTimeout(passTimer);
+    passTimer = setTimeout(synchronize, delay);
+  }
+
+  async function runSteps(): Promise<void> {
+    await sendQueue(context);
+    const scope = selectActiveScope(getState());
+    if (scope !== null) {
+      await pullSnapshot(scope, context);
+    }
+    // Without a scope, this request is also the probe that ends the offline state.
+    if (isUserStale || scope === null) {
+      await reloadUser(context);
+      isUserStale = false;
+    }
+  }
+
+  async function runPass(): Promise<void> {
+    waitingPass = null;
+    clearTimeout(passTimer);
+    if (signal.aborted) {
+      return;
+    }
+    isPassRunning = true;
+    try {
+      await runSteps();
+      failureCount = 0;
+    } catch (error) {
+      if (signal.aborted) {
+        return;
+      }
+      failureCount = isRefusal(error) ? 0 : failureCount + 1;
+      if (isApiError(error) || isOfflineError(error)) {
+        dispatch(syncFailed(error));
+      } else {
+        console.warn(error);
+      }
+    } finally {
+      isPassRunning = false;
+    }
+    if (signal.aborted) {
+      return;
+    }
+    if (areQueriesStale && !getState().connection.isOffline) {
+      areQueriesStale = false;
+      dispatch(api.util.invalidateTags([...TAG_TYPES]));
+    }
+    dateTimer.restart();
+    schedulePass(failureCount === 0 ? SYNC_INTERVAL_MS : getBackoffDelay(failureCount));
+  }
+
+  function appendTask(task: () => Promise<void>): Promise<void> {
+    lastTask = lastTask.then(task).catch(console.warn);
+    return lastTask;
+  }
+
+  function synchronize(): Promise<void> {
+    waitingPass ??= appendTask(runPass);
+    return waitingPass;
+  }
+
+  return {
+    synchronize,
+    start() {
+      dateTimer.restart();
+      synchronize();
+    },
+    refresh() {
+      isUserStale = true;
+      areQueriesStale = true;
+      dateTimer.restart();
+      return synchronize();
+    },
+    handleConnectionChange(isOffline) {
+      // Queries that failed or were served from the response cache need a refetch.
+      areQueriesStale = true;
+      if (!isPassRunning && !signal.aborted) {
+        schedulePass(isOffline ? getBackoffDelay(1) : 0);
+      }
+    },
+    saveSyncTimes() {
+      appendTask(async () => {
+        const { snapshot, lastSyncedAt, clockOffsetMs } = getState().snapshot;
+        if (!signal.aborted && snapshot !== null && lastSyncedAt !== null) {
+          await snapshotStorage.saveSnapshot({ snapshot, lastSyncedAt, clockOffsetMs });
+        }
+      });
+    },
+    stop() {
+      clearTimeout(passTimer);
+      dateTimer.stop();
+      return lastTask;
+    },
+  };
+}
