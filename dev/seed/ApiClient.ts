@@ -1,4 +1,4 @@
-import type { Delivery, DeliveryInput, TokenPair } from '../../src/store/api/generated';
+import type { Delivery, DeliveryInput, TokenPair } from '../../src/domain/types';
 
 /** A minimal API client for the seed and for arranging end-to-end tests. */
 export class ApiClient {

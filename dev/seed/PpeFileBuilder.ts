@@ -8,7 +8,7 @@ import type {
   EmployeeStatus,
   PpeReturn,
   ReturnReason,
-} from '../../src/store/api/generated';
+} from '../../src/domain/types';
 import type { ApiClient } from './ApiClient';
 import type { ItemKey, SeededCatalog } from './catalog';
 import { getCalendarDate, getShiftTimestamp } from './dates';

@@ -1,4 +1,4 @@
-import type { InvitationInput, TokenPair } from '../../src/store/api/generated';
+import type { InvitationInput, TokenPair } from '../../src/domain/types';
 import { ApiClient } from './ApiClient';
 
 export interface ServerAccess {

@@ -1,4 +1,4 @@
-import type { Locale, PpeItem, PpeItemInput } from '../../src/store/api/generated';
+import type { Locale, PpeItem, PpeItemInput } from '../../src/domain/types';
 import type { ApiClient } from './ApiClient';
 import { getCalendarDate } from './dates';
 

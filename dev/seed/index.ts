@@ -1,4 +1,4 @@
-import type { Company, CompanyInput, Unit } from '../../src/store/api/generated';
+import type { Company, CompanyInput, Unit } from '../../src/domain/types';
 import { inviteAccount, registerAccount, type ServerAccess } from './accounts';
 import type { ApiClient } from './ApiClient';
 import { seedCatalog } from './catalog';

@@ -1,4 +1,4 @@
-import type { Locale } from '../../src/store/api/generated';
+import type { Locale } from '../../src/domain/types';
 import type { ItemKey } from './catalog';
 
 export interface Job {

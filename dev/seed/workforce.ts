@@ -1,5 +1,5 @@
 import { fakerPT_BR as faker } from '@faker-js/faker';
-import type { Company, Employee, Unit } from '../../src/store/api/generated';
+import type { Company, Employee, Unit } from '../../src/domain/types';
 import type { ApiClient } from './ApiClient';
 import type { SeededCatalog } from './catalog';
 import { getCalendarDate } from './dates';

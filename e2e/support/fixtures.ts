@@ -9,10 +9,13 @@ import { REPOSITORY_DIRECTORY } from '../../dev/stack/paths';
 import { findChromiumPath } from '../../dev/stack/prerequisites';
 import { readEmailCode } from '../../dev/stack/readEmailCode';
 import type { Stack } from '../../dev/stack/startStack';
+import { createPlant, type Plant } from './plant';
 
 export { expect } from '@playwright/test';
 
 interface TestFixtures {
+  /** A company that belongs to this test alone. */
+  plant: Plant;
   /** The default is a phone with a notch and a home indicator. Override it with `test.use`. */
   safeAreaInsets: { top: number; bottom: number };
   /** Writes the page to screenshots/<name>.png. */
@@ -59,6 +62,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       }),
     { scope: 'worker' },
   ],
+  plant: async ({ apiUrl, readEmailCode: readCode }, use) =>
+    use(await createPlant({ apiUrl, readEmailCode: readCode })),
   baseURL: ({ stack }, use) => use(stack.previewUrl),
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
   page: async ({ page, safeAreaInsets }, use) => {

@@ -9,3 +9,4 @@ export {
   FormSwitchRow,
   FormTextField,
 } from './formFields';
+export { getErrorMessage, showErrorToast, showFormError } from './requestErrors';

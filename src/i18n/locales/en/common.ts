@@ -45,7 +45,15 @@ export const common = {
     title: 'Something went wrong',
     message: 'This could not be loaded. Check your connection and try again.',
     unexpected: 'This screen could not be shown. Your saved records are safe.',
+    notSaved: 'This could not be saved. Try again.',
     noConnection: 'No connection',
+  },
+  tabs: {
+    home: 'Home',
+    employees: 'Employees',
+    alerts: 'Alerts',
+    catalog: 'Catalog',
+    more: 'More',
   },
   tabWithBadge: '{{label}}, {{badge}}',
 };

@@ -47,7 +47,15 @@ export const common: typeof english = {
     title: 'Algo deu errado',
     message: 'Não foi possível carregar. Verifique a conexão e tente de novo.',
     unexpected: 'Não foi possível exibir esta tela. Seus registros salvos estão seguros.',
+    notSaved: 'Não foi possível salvar. Tente novamente.',
     noConnection: 'Sem conexão',
+  },
+  tabs: {
+    home: 'Início',
+    employees: 'Funcionários',
+    alerts: 'Alertas',
+    catalog: 'Catálogo',
+    more: 'Mais',
   },
   tabWithBadge: '{{label}}, {{badge}}',
 };

@@ -1,0 +1,58 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { EmployeeStatus } from '../domain/types';
+
+export type AuthStackParams = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+};
+
+export type StaffTabParams = {
+  Home: undefined;
+  Employees: { status: EmployeeStatus } | undefined;
+  Alerts: undefined;
+  Catalog: undefined;
+  More: undefined;
+};
+
+export type StaffStackParams = {
+  Tabs: NavigatorScreenParams<StaffTabParams> | undefined;
+  CompanyPicker: undefined;
+  CompanyForm: { companyId: string } | undefined;
+  Settings: undefined;
+  DueLines: { filter: 'overdue' | 'dueWithin30Days' };
+  PendingDeliveries: undefined;
+  EmployeePicker: undefined;
+  EmployeeForm: { employeeId: string } | undefined;
+  PpeFile: { employeeId: string };
+  DeliveryDetail: { employeeId: string; deliveryId: string };
+  DeliveryForm: { employeeId: string };
+  PpeItemDetail: { ppeItemId: string };
+  PpeItemForm: { ppeItemId: string } | undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<
+  AuthStackParams,
+  Name
+>;
+
+export type StaffScreenProps<Name extends keyof StaffStackParams> = StackScreenProps<
+  StaffStackParams,
+  Name
+>;
+
+export type StaffTabProps<Name extends keyof StaffTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<StaffTabParams, Name>,
+  StackScreenProps<StaffStackParams>
+>;
+
+declare global {
+  // React Navigation reads the default type of useNavigation from this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaffStackParams {}
+  }
+}
