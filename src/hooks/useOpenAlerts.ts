@@ -1,13 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { subtractClosedLines } from '../domain/alerts';
 import type { Alert, AlertCounts, AlertKind, AlertUrgency, LineInUse } from '../domain/types';
 import {
   selectActiveScope,
   selectDueContext,
+  selectIsOffline,
+  selectPpeFile,
   selectQueueClosedLines,
   useAppSelector,
+  type RootState,
 } from '../store';
 import { api } from '../store/api/api';
 import { usePagedList, type PagedList } from './usePagedList';
@@ -31,6 +35,12 @@ function useClosedLines(isFetching: boolean): LineInUse[] {
   return retainedLines;
 }
 
+/** Offline, the cached alerts can be older than the snapshot, which then decides. */
+function isAlertOutdated(state: RootState, { employee, refId }: Alert): boolean {
+  const file = employee && selectIsOffline(state) ? selectPpeFile(state, employee.id) : undefined;
+  return file !== undefined && !file.linesInUse.some(line => line.id === refId);
+}
+
 /** Returns the open alerts of the active scope by due date, except those that the queue resolves. */
 export function useOpenAlerts(
   filter: { kind?: AlertKind; urgency?: AlertUrgency } = {},
@@ -41,10 +51,12 @@ export function useOpenAlerts(
   );
   const list = usePagedList(query);
   const closedLines = useClosedLines(query.isFetching);
-  const items = useMemo(() => {
-    const closedLineIds = new Set(closedLines.map(line => line.id));
-    return list.items.filter(alert => !closedLineIds.has(alert.refId));
-  }, [list.items, closedLines]);
+  const closedLineIds = new Set(closedLines.map(line => line.id));
+  const items = useAppSelector(
+    state =>
+      list.items.filter(alert => !closedLineIds.has(alert.refId) && !isAlertOutdated(state, alert)),
+    shallowEqual,
+  );
   return { ...list, items };
 }
 

@@ -11,7 +11,10 @@ type EndpointType = 'query' | 'mutation';
 export interface EndpointOptions {
   /** The persisted cache that keeps the response and serves it while offline. */
   responseCache?: ResponseCacheName;
-  /** The mutation changes the snapshot, so it resolves only after the next pull. */
+  /**
+   * The mutation changes the snapshot, so it resolves only after the next pull. The sync engine
+   * must not call such an endpoint: it would wait for itself.
+   */
   changesSnapshot?: boolean;
 }
 

@@ -802,6 +802,8 @@ export type StatusChange = {
   recordedBy: UserReference;
   at: string;
   voiding: Voiding | null;
+  /** On creation, the scheduled change that this immediate change cancelled. */
+  cancelledChangeId?: Id;
 };
 export type AssignmentChange = {
   id: Id;
