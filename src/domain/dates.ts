@@ -4,8 +4,8 @@ import type { CalendarDate } from './types';
 
 const DAY_MS = 86_400_000;
 
-/** An ISO 8601 timestamp, or milliseconds since the epoch. */
-type Timestamp = string | number;
+/** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
+export type Timestamp = string | number | Date;
 
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -37,6 +37,11 @@ function getWallClockTime(timestamp: Timestamp, timeZone: string): number {
 /** Returns the date of `timestamp` in `timeZone`. With the current time, that is today. */
 export function getCalendarDate(timestamp: Timestamp, timeZone: string): CalendarDate {
   return new Date(getWallClockTime(timestamp, timeZone)).toISOString().slice(0, 10);
+}
+
+/** Returns a Date whose local fields are the wall-clock time in `timeZone`, for formatting only. */
+export function getWallClockDate(timestamp: Timestamp, timeZone: string): Date {
+  return parseISO(new Date(getWallClockTime(timestamp, timeZone)).toISOString().slice(0, -1));
 }
 
 /** Returns the wall-clock milliseconds from `now` to the next midnight in `timeZone`. */

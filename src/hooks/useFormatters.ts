@@ -1,10 +1,10 @@
-import { tz } from '@date-fns/tz';
 import { format, isSameYear, parseISO } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getWallClockDate, type Timestamp } from '../domain/dates';
 import { resolveLanguage, type Language } from '../i18n';
 
 const DATE_LOCALES = { en: enUS, 'pt-BR': ptBR };
@@ -15,15 +15,12 @@ const AVERAGE_DAYS_PER_MONTH = 30.44;
 /** Largest day count that a due phrase states in days; larger counts are rounded to months. */
 const MAX_EXACT_DAY_COUNT = 90;
 
-/** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
-type Timestamp = string | number | Date;
-
 function createFormatters(language: Language, t: TFunction<'domain'>) {
   const locale = DATE_LOCALES[language];
   const numberFormat = new Intl.NumberFormat(language);
 
   const createTimestampFormatter = (pattern: string) => (timestamp: Timestamp, timeZone: string) =>
-    format(timestamp, pattern, { locale, in: tz(timeZone) });
+    format(getWallClockDate(timestamp, timeZone), pattern, { locale });
 
   function formatDuePhrase(daysUntilDue: number): string {
     if (daysUntilDue === 0) {
