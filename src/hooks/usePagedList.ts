@@ -11,7 +11,8 @@ export interface PagedList<Item> {
   isLoadingMore: boolean;
   /** For `onEndReached`. Does nothing at the end of the list or during a request. */
   loadMore(): void;
-  retry(): void;
+  /** Resolves when the request settles, so it also serves pull to refresh. */
+  retry(): Promise<void>;
 }
 
 interface InfiniteQueryResult<Item> {
@@ -38,8 +39,8 @@ export function usePagedList<Item>(query: InfiniteQueryResult<Item>): PagedList<
         query.fetchNextPage();
       }
     },
-    retry() {
-      query.refetch();
+    async retry() {
+      await query.refetch();
     },
   };
 }

@@ -43,3 +43,4 @@ export type { TextInputHandle } from './TextInput';
 export { TimelineEntry } from './TimelineEntry';
 export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
+export { usePendingPress } from './usePendingPress';

@@ -1,1 +1,38 @@
-export const auth = {};
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  signIn: {
+    title: 'Sign in to Gearproof',
+    subtitle: 'Every PPE delivery, signed and on file.',
+    submit: 'Sign in',
+    newHere: 'New here?',
+    createAccount: 'Create an account',
+    sessionExpired: 'Your session has expired. Sign in again to continue.',
+  },
+  emailStep: {
+    title: 'Create your account',
+    subtitle: 'We will send you a 6-digit code to confirm your e-mail address.',
+    email: 'Work e-mail',
+    submit: 'Send code',
+  },
+  registration: {
+    title: 'Check your e-mail',
+    subtitle: 'We sent a code to {{email}}. It is valid for 15 minutes.',
+    code: 'Code',
+    resend: 'Resend code',
+    codeResent: 'We sent you a new code',
+    changeEmail: 'Change e-mail',
+    name: 'Your name',
+    password: 'Choose a password',
+    passwordHint: 'At least {{limit}} characters',
+    submit: 'Create account',
+  },
+  errors: {
+    emailRequired: 'Enter your e-mail address',
+    emailInvalid: 'Enter an address like name@company.com',
+    passwordRequired: 'Enter your password',
+    passwordTooShort: 'Use at least {{limit}} characters',
+    codeIncomplete: 'Enter the 6 digits from the e-mail',
+    nameRequired: 'Enter your name',
+  },
+};

@@ -1,3 +1,59 @@
 import type { companies as english } from '../en/companies';
 
-export const companies: typeof english = {};
+export const companies: typeof english = {
+  allUnits: 'Todas as unidades',
+  archived: 'Arquivadas',
+  create: 'Criar empresa',
+  edit: 'Editar empresa',
+  picker: {
+    title: 'Empresas',
+    greeting: 'Olá, {{name}}',
+    settings: 'Configurações',
+    edit: 'Editar {{name}}',
+    current: 'Atual',
+    readOnly: 'Somente leitura',
+    loadMore: 'Mostrar mais empresas',
+    emptyTitle: 'Nenhuma empresa ainda',
+    emptyMessage: 'Crie sua empresa e as unidades para começar a registrar entregas de EPI.',
+    emptyMessageWithoutPermission:
+      'Peça ao gestor de segurança para incluir você na equipe de segurança de uma empresa.',
+  },
+  form: {
+    name: 'Nome da empresa',
+    taxId: 'CNPJ',
+    units: 'Unidades',
+    unitsHint: 'As fábricas, obras ou filiais onde os funcionários trabalham.',
+    unitName: 'Unidade {{number}}',
+    addUnit: 'Adicionar unidade',
+    removeUnit: 'Remover unidade {{number}}',
+    archiveUnit: 'Arquivar {{name}}',
+    restoreUnit: 'Restaurar {{name}}',
+    unitArchived: 'Arquivada',
+    region: 'Região',
+    country: 'País',
+    timeZone: 'Fuso horário',
+    timeZoneHint: 'As datas de entrega e de troca seguem este fuso.',
+    locale: 'Idioma dos documentos',
+    created: 'Empresa criada',
+    saved: 'Empresa salva',
+    notPermittedTitle: 'Só administradores editam a empresa',
+    notPermittedMessage: 'Peça a alteração ao gestor de segurança.',
+  },
+  archive: {
+    action: 'Arquivar empresa',
+    title: 'Arquivar {{name}}?',
+    message:
+      'Os registros continuam disponíveis para consulta, mas nada pode ser alterado e não há alertas. Você pode restaurá-la quando quiser.',
+    confirm: 'Arquivar',
+    done: 'Empresa arquivada',
+    stateTitle: '{{name}} está arquivada',
+    stateMessage: 'Restaure a empresa para fazer alterações e voltar a receber alertas.',
+    restore: 'Restaurar empresa',
+    restored: 'Empresa restaurada',
+  },
+  errors: {
+    nameRequired: 'Informe o nome da empresa',
+    unitNameRequired: 'Informe o nome da unidade',
+    unitNameDuplicate: 'Cada unidade precisa de um nome diferente',
+  },
+};
