@@ -18,6 +18,11 @@ type User struct {
 	CreatedAt time.Time
 }
 
+// CanCreateCompanySQL is the SQL condition on the table users that holds for a registered user
+// and for an admin of any company.
+const CanCreateCompanySQL = `(NOT users.is_invited OR EXISTS (
+	SELECT 1 FROM memberships WHERE memberships.user_id = users.id AND memberships.role = 'admin'))`
+
 // Session is one signed-in device. Deleting the row revokes its tokens.
 type Session struct {
 	ID     string

@@ -1,0 +1,106 @@
+package company
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/nyaruka/phonenumbers"
+	"gorm.io/gorm"
+
+	"gearproof/server/internal/apitypes"
+	"gearproof/server/internal/apperror"
+	"gearproof/server/internal/auditlog"
+	"gearproof/server/internal/i18n"
+	"gearproof/server/internal/model"
+)
+
+const defaultAlertLeadDays = 30
+
+// CreateCompany creates a company with its units and default acknowledgement, and makes the actor
+// its admin. It returns a 403 error for an invited user who is no admin.
+func (s Service) CreateCompany(ctx context.Context, actor model.Actor, input apitypes.CompanyInput) (apitypes.Company, error) {
+	permittedUserCount, err := gorm.G[model.User](s.DB).Where("id = ?", actor.UserID).Where(model.CanCreateCompanySQL).Count(ctx, "*")
+	if err != nil {
+		return apitypes.Company{}, fmt.Errorf("check permission to create a company: %w", err)
+	}
+	if permittedUserCount == 0 {
+		return apitypes.Company{}, apperror.Forbidden()
+	}
+	company, err := normalizeCompany(model.Company{
+		ID: model.NewID(), Name: input.Name, TaxID: input.TaxID, TimeZone: input.TimeZone, Country: input.Country,
+		Locale: input.Locale, AlertLeadDays: defaultAlertLeadDays, AcknowledgementVersion: 1, CreatedAt: s.Clock.Now(),
+	})
+	if err != nil {
+		return apitypes.Company{}, err
+	}
+	units := make([]model.Unit, len(input.UnitNames))
+	for index, unitName := range input.UnitNames {
+		name, err := model.TrimRequiredText(fmt.Sprintf("unitNames.%d", index), unitName)
+		if err != nil {
+			return apitypes.Company{}, err
+		}
+		units[index] = model.Unit{CompanyID: company.ID, ID: model.NewID(), Name: name}
+	}
+
+	err = auditlog.RunNewCompanyTransaction(ctx, s.DB, s.Clock, actor, company, func(tx *auditlog.Transaction) error {
+		err := tx.DB.Create(&model.Membership{
+			CompanyID: company.ID, ID: model.NewID(), UserID: actor.UserID, Role: apitypes.RoleAdmin, CreatedAt: tx.Now,
+		}).Error
+		if err != nil {
+			return fmt.Errorf("insert admin membership: %w", err)
+		}
+		tx.Record(auditlog.Entry{Action: "create", Entity: "company", EntityID: company.ID, Payload: getAuditedSettings(company)})
+		if err := insertUnits(tx, units, "unitNames"); err != nil {
+			return err
+		}
+		return insertDefaultAcknowledgement(tx, company)
+	})
+	if err != nil {
+		return apitypes.Company{}, err
+	}
+	return company.ToAPI(units, apitypes.RoleAdmin, nil), nil
+}
+
+// normalizeCompany trims the texts of company and validates what the OpenAPI schema cannot.
+func normalizeCompany(company model.Company) (model.Company, error) {
+	var err error
+	if company.Name, err = model.TrimRequiredText("name", company.Name); err != nil {
+		return company, err
+	}
+	company.TaxID = strings.TrimSpace(company.TaxID)
+	// LoadLocation accepts "Local", which differs between replicas.
+	if _, err := time.LoadLocation(company.TimeZone); err != nil || company.TimeZone == "Local" {
+		return company, apperror.InvalidField("timeZone", "invalid_time_zone")
+	}
+	if !phonenumbers.GetSupportedRegions()[company.Country] {
+		return company, apperror.InvalidField("country", "invalid_country")
+	}
+	return company, nil
+}
+
+// getAuditedSettings omits name and tax id, which identify a person in a sole proprietorship.
+func getAuditedSettings(company model.Company) map[string]any {
+	return map[string]any{
+		"timeZone": company.TimeZone, "country": company.Country, "locale": company.Locale,
+		"alertLeadDays": company.AlertLeadDays, "archived": company.Archived,
+	}
+}
+
+// insertDefaultAcknowledgement stores the default text of company.Locale as company.AcknowledgementVersion.
+func insertDefaultAcknowledgement(tx *auditlog.Transaction, company model.Company) error {
+	acknowledgement := model.Acknowledgement{
+		CompanyID: company.ID, Version: company.AcknowledgementVersion,
+		Text: i18n.Translate(company.Locale, "default_acknowledgement", nil), CreatedAt: tx.Now,
+	}
+	if err := tx.DB.Create(&acknowledgement).Error; err != nil {
+		return fmt.Errorf("insert acknowledgement: %w", err)
+	}
+	tx.Record(auditlog.Entry{
+		Action: "create", Entity: "acknowledgement", EntityID: company.ID,
+		Payload: map[string]any{"version": acknowledgement.Version, "textHash": model.HashBytes([]byte(acknowledgement.Text))},
+	})
+	tx.MarkReferenceDataChanged()
+	return nil
+}
