@@ -4,6 +4,7 @@ package api
 import (
 	_ "embed"
 	"fmt"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -11,11 +12,15 @@ import (
 //go:embed openapi.yaml
 var document []byte
 
-// LoadSpec parses the embedded OpenAPI document.
-func LoadSpec() (*openapi3.T, error) {
+var parseOnce = sync.OnceValues(func() (*openapi3.T, error) {
 	spec, err := openapi3.NewLoader().LoadFromData(document)
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}
 	return spec, nil
+})
+
+// LoadSpec returns the parsed OpenAPI document. Callers share it and must not modify it.
+func LoadSpec() (*openapi3.T, error) {
+	return parseOnce()
 }
