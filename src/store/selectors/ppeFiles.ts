@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { buildDashboardLists, type EmployeeLine } from '../../domain/dashboard';
+import { countEmployeesByStatus, listJobTitles } from '../../domain/employeeRoster';
 import { applyQueueEntry } from '../../domain/queueOperations';
-import type { EmployeeStatus, PpeFile } from '../../domain/types';
+import type { PpeFile } from '../../domain/types';
 import type { RootState } from '../types';
 import { selectQueueEntriesByEmployeeId } from './queue';
 import { selectDueContext, selectSnapshot } from './scope';
@@ -46,16 +47,9 @@ export const selectPpeFiles = createSelector(
       : files.map(file => queuedFilesById.get(file.employee.id) ?? file),
 );
 
-export const selectEmployeeCounts = createSelector([selectServerFiles], files => {
-  const counts: Record<EmployeeStatus | 'all', number> = {
-    all: files.length,
-    active: 0,
-    on_leave: 0,
-    terminated: 0,
-  };
-  files.forEach(file => counts[file.employee.status]++);
-  return counts;
-});
+export const selectEmployeeCounts = createSelector([selectServerFiles], countEmployeesByStatus);
+
+export const selectJobTitles = createSelector([selectServerFiles], listJobTitles);
 
 export const selectDashboardLists = createSelector(
   [selectPpeFiles, selectDueContext],

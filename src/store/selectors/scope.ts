@@ -44,6 +44,10 @@ export function selectActiveUnit(state: RootState) {
 
 export const selectRole = (state: RootState) => selectActiveCompany(state)?.role ?? null;
 
+/** An archived company is read-only. */
+export const selectIsCompanyArchived = (state: RootState) =>
+  selectActiveCompany(state)?.archived ?? false;
+
 export const selectAcknowledgement = (state: RootState) =>
   selectReferenceData(state)?.acknowledgement ?? null;
 

@@ -1,3 +1,68 @@
 import type { employees as english } from '../en/employees';
 
-export const employees: typeof english = {};
+export const employees: typeof english = {
+  title: 'Funcionários',
+  addEmployee: 'Novo funcionário',
+  searchPlaceholder: 'Nome ou matrícula',
+  statusFilter: 'Situação',
+  filterWithCount: '{{label}} {{total, number}}',
+  filters: { active: 'Ativos', on_leave: 'Afastados', terminated: 'Desligados', all: 'Todos' },
+  summary: {
+    disputed: 'Contestada',
+    notReturned_one: '{{count, number}} não devolvido',
+    notReturned_other: '{{count, number}} não devolvidos',
+    overdue_one: '{{count, number}} vencido',
+    overdue_other: '{{count, number}} vencidos',
+    pending: 'Pendente',
+    dueSoon_one: '{{count, number}} a vencer',
+    dueSoon_other: '{{count, number}} a vencer',
+    upToDate: 'Em dia',
+    noPpe: 'Sem EPI',
+  },
+  empty: {
+    title: 'Nenhum funcionário ainda — cadastre o primeiro',
+    message:
+      'Cada funcionário tem uma ficha de EPI com todas as entregas, devoluções e assinaturas.',
+    archivedTitle: 'Nenhum funcionário',
+  },
+  noResults: {
+    title: 'Nenhum funcionário encontrado',
+    message: 'Ninguém aqui corresponde a “{{query}}”. Confira a grafia ou tente a matrícula.',
+    showAll: 'Ver todas as situações',
+  },
+  noneWithStatus: {
+    active: 'Nenhum funcionário ativo',
+    on_leave: 'Ninguém está afastado',
+    terminated: 'Nenhum funcionário desligado',
+  },
+  picker: { title: 'Quem vai receber o EPI?' },
+  form: {
+    addTitle: 'Novo funcionário',
+    editTitle: 'Editar funcionário',
+    name: 'Nome',
+    registrationNo: 'Matrícula',
+    jobTitle: 'Cargo',
+    unit: 'Unidade',
+    otherUnitHint: 'O funcionário vai aparecer nessa unidade, e não em {{unitName}}.',
+    phone: 'Telefone',
+    phoneHint: 'Com DDD. Para outro país, comece com +.',
+    hireDate: 'Data de admissão',
+    save: 'Salvar funcionário',
+    added: 'Cadastro de {{name}} criado',
+    saved: 'Cadastro de {{name}} atualizado',
+    savedInUnit: '{{name}} agora está em {{unitName}}',
+    offline: 'Conecte-se à internet para salvar este funcionário.',
+    notFoundTitle: 'Este funcionário não está nesta unidade',
+    notFoundMessage:
+      'Pode ter havido uma transferência. Troque de unidade no Início para procurar.',
+    errors: {
+      name: 'Informe o nome',
+      registrationNo: 'Informe a matrícula',
+      jobTitle: 'Informe o cargo',
+      unit: 'Escolha uma unidade',
+      phone: 'Informe um telefone válido',
+      hireDate: 'Escolha a data de admissão',
+      tooLong: 'Use no máximo {{maxLength}} caracteres',
+    },
+  },
+};

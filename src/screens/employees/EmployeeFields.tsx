@@ -1,0 +1,82 @@
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormDateField, FormSelectField, FormTextField } from '../../components/form';
+import type { Unit } from '../../domain/types';
+import { selectActiveUnit, useAppSelector } from '../../store';
+import type { EmployeeFormOutput, EmployeeFormValues } from './employeeSchema';
+import { JobTitleSuggestions } from './JobTitleSuggestions';
+
+interface EmployeeFieldsProps {
+  form: UseFormReturn<EmployeeFormValues, unknown, EmployeeFormOutput>;
+  units: Unit[];
+}
+
+export function EmployeeFields({ form, units }: EmployeeFieldsProps) {
+  const { t } = useTranslation('employees');
+  const activeUnit = useAppSelector(selectActiveUnit);
+  const { control, setFocus, setValue } = form;
+  const [jobTitle, unitId] = useWatch({ control, name: ['jobTitle', 'unitId'] });
+  const isOtherUnit = activeUnit !== null && unitId !== '' && unitId !== activeUnit.id;
+
+  // Autofill is off because it would offer the data of the phone's owner, not the employee's.
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('registrationNo')}
+      />
+      <FormTextField
+        control={control}
+        name="registrationNo"
+        label={t('form.registrationNo')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('jobTitle')}
+      />
+      <FormTextField
+        control={control}
+        name="jobTitle"
+        label={t('form.jobTitle')}
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <JobTitleSuggestions
+        query={jobTitle}
+        onSelect={title => setValue('jobTitle', title, { shouldDirty: true, shouldValidate: true })}
+      />
+      <FormSelectField
+        control={control}
+        name="unitId"
+        label={t('form.unit')}
+        icon="factory"
+        options={units.map(unit => ({ value: unit.id, label: unit.name }))}
+        hint={isOtherUnit ? t('form.otherUnitHint', { unitName: activeUnit.name }) : undefined}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        optional
+        label={t('form.phone')}
+        hint={t('form.phoneHint')}
+        icon="phone-outline"
+        inputMode="tel"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <FormDateField control={control} name="hireDate" label={t('form.hireDate')} />
+    </>
+  );
+}

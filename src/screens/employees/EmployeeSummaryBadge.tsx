@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/ui';
+import { getEmployeeSummary, type EmployeeSummaryKind } from '../../domain/employeeSummary';
+import type { PpeFile } from '../../domain/types';
+import { selectDueContext, useAppSelector } from '../../store';
+import type { Tone } from '../../styles';
+
+const SUMMARY_TONES: Record<EmployeeSummaryKind, Tone> = {
+  disputed: 'warning',
+  notReturned: 'danger',
+  overdue: 'danger',
+  pending: 'neutral',
+  dueSoon: 'warning',
+  upToDate: 'success',
+  noPpe: 'neutral',
+};
+
+export function EmployeeSummaryBadge({ file }: { file: PpeFile }) {
+  const { t } = useTranslation('employees');
+  const { kind, count } = getEmployeeSummary(file, useAppSelector(selectDueContext));
+  return (
+    <Badge
+      label={t(`summary.${kind}`, { count })}
+      tone={SUMMARY_TONES[kind]}
+      icon={kind === 'upToDate' ? 'check' : undefined}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { Button, ChipGroup, Screen, SearchField, TabHeader } from '../../components/ui';
+import { countEmployeesByStatus, type StatusFilter } from '../../domain/employeeRoster';
+import { useEmployeeSearch } from '../../hooks/useEmployeeSearch';
+import type { StaffTabProps } from '../../navigation/types';
+import { selectEmployeeCounts, selectIsCompanyArchived, useAppSelector } from '../../store';
+import { EmployeeList } from './EmployeeList';
+import { EmployeeListEmptyState } from './EmployeeListEmptyState';
+
+const STATUS_FILTERS: StatusFilter[] = ['active', 'on_leave', 'terminated', 'all'];
+
+export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'>) {
+  const { t } = useTranslation(['employees', 'common']);
+  const hasEmployees = useAppSelector(selectEmployeeCounts).all > 0;
+  const isArchived = useAppSelector(selectIsCompanyArchived);
+  const [query, setQuery] = useState('');
+  const [selectedStatus, setSelectedStatus] = useState<StatusFilter | null>(null);
+  const [appliedParams, setAppliedParams] = useState(route.params);
+
+  // Each navigation with a status passes a new params object, which resets the search and the chips.
+  if (route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setQuery('');
+    setSelectedStatus(null);
+  }
+
+  // Until a chip is selected, a search covers every status.
+  const defaultStatus = route.params?.status ?? 'active';
+  const status = selectedStatus ?? (query.trim() === '' ? defaultStatus : 'all');
+  const files = useEmployeeSearch(query, status);
+  const matchingFiles = useEmployeeSearch(query, 'all');
+  const counts = useMemo(() => countEmployeesByStatus(matchingFiles), [matchingFiles]);
+
+  const addButton = (
+    <Button
+      size="small"
+      icon="plus"
+      label={t('common:actions.add')}
+      onPress={() => navigation.navigate('EmployeeForm')}
+    />
+  );
+  const toolbar = (
+    <>
+      <SearchField
+        testID="employee-search"
+        placeholder={t('searchPlaceholder')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <ChipGroup
+        layout="scroll"
+        accessibilityLabel={t('statusFilter')}
+        options={STATUS_FILTERS.map(value => ({
+          value,
+          label: t('filterWithCount', { label: t(`filters.${value}`), total: counts[value] }),
+        }))}
+        value={status}
+        onChange={setSelectedStatus}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<TabHeader title={t('title')} action={!isArchived && addButton} />}
+      banner={<SyncBanner />}
+      toolbar={hasEmployees && toolbar}
+    >
+      <EmployeeList
+        // A new list starts at its first row.
+        key={status}
+        files={files}
+        onSelect={employeeId => navigation.navigate('PpeFile', { employeeId })}
+        empty={
+          <EmployeeListEmptyState
+            query={query}
+            status={status === 'all' ? defaultStatus : status}
+            onShowAll={counts.all > 0 ? () => setSelectedStatus('all') : undefined}
+          />
+        }
+      />
+    </Screen>
+  );
+}
