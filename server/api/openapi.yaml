@@ -1170,6 +1170,11 @@ components:
         recordedBy: { $ref: '#/components/schemas/UserReference' }
         at: { type: string, format: date-time }
         voiding: { allOf: [{ $ref: '#/components/schemas/Voiding' }], nullable: true }
+        cancelledChangeId:
+          {
+            allOf: [{ $ref: '#/components/schemas/Id' }],
+            description: 'On creation, the scheduled change that this immediate change cancelled.',
+          }
     StatusChangeInput:
       type: object
       additionalProperties: false

@@ -1,0 +1,55 @@
+package employee
+
+import (
+	"strings"
+
+	"github.com/nyaruka/phonenumbers"
+
+	"gearproof/server/internal/apitypes"
+	"gearproof/server/internal/apperror"
+	"gearproof/server/internal/auditlog"
+	"gearproof/server/internal/database"
+	"gearproof/server/internal/model"
+)
+
+// applyFields validates input and copies it to employee, with the derived columns.
+func applyFields(tx *auditlog.Transaction, employee *model.Employee, input apitypes.EmployeeUpdate) (err error) {
+	if employee.Name, err = model.TrimRequiredText("name", input.Name); err != nil {
+		return err
+	}
+	if employee.RegistrationNo, err = model.TrimRequiredText("registrationNo", input.RegistrationNo); err != nil {
+		return err
+	}
+	if employee.JobTitle, err = model.TrimRequiredText("jobTitle", input.JobTitle); err != nil {
+		return err
+	}
+	if input.Phone = model.TrimOptionalText(input.Phone); input.Phone != nil {
+		number, err := phonenumbers.Parse(*input.Phone, tx.Company.Country)
+		if err != nil || !phonenumbers.IsValidNumber(number) {
+			return apperror.InvalidField("phone", "invalid_phone")
+		}
+		input.Phone = new(phonenumbers.Format(number, phonenumbers.E164))
+	}
+	employee.Phone, employee.UnitID, employee.HireDate = input.Phone, input.UnitID, input.HireDate
+	employee.RegistrationKey = strings.ToLower(employee.RegistrationNo)
+	employee.SearchText = model.BuildSearchText(employee.Name, employee.RegistrationNo)
+	employee.ChangeSequence = tx.Sequence
+	return nil
+}
+
+func getUnit(tx *auditlog.Transaction, unitID string) (model.Unit, error) {
+	return database.GetCompanyRow[model.Unit](tx.DB, tx.Company.ID, unitID, apperror.InvalidField("unitId", "unit_not_found"))
+}
+
+// getAssignableUnit returns the unit that an employee joins, and refuses an archived one.
+func getAssignableUnit(tx *auditlog.Transaction, unitID string) (model.Unit, error) {
+	unit, err := getUnit(tx, unitID)
+	if err == nil && unit.Archived {
+		return unit, apperror.InvalidField("unitId", "unit_archived")
+	}
+	return unit, err
+}
+
+func newDuplicateRegistrationError() error {
+	return apperror.InvalidField("registrationNo", "duplicate_registration_no")
+}
