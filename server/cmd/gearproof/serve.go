@@ -1,0 +1,97 @@
+package main
+
+import (
+	"context"
+	"crypto/tls"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"sync"
+	"time"
+
+	"gorm.io/gorm"
+
+	"gearproof/server/internal/account"
+	"gearproof/server/internal/config"
+	"gearproof/server/internal/dailyjob"
+	"gearproof/server/internal/database"
+	"gearproof/server/internal/filestore"
+	"gearproof/server/internal/httpapi"
+	"gearproof/server/internal/mail"
+)
+
+const cleanupInterval = time.Hour
+
+func serve(ctx context.Context, arguments []string) error {
+	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	return runWithDatabase(arguments, func(db *gorm.DB) error { return runServer(ctx, settings, db) })
+}
+
+// runServer returns after ctx is cancelled and the requests and background work in progress have ended.
+func runServer(ctx context.Context, settings config.Server, db *gorm.DB) error {
+	hasPendingMigrations, err := database.HasPendingMigrations(ctx, db)
+	if err != nil {
+		return err
+	}
+	if hasPendingMigrations {
+		return errors.New("the database schema is out of date: run `gearproof migrate`")
+	}
+	files, err := filestore.Open(settings.FilesDir)
+	if err != nil {
+		return err
+	}
+	sendMail, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return err
+	}
+	listener, err := openListener(settings)
+	if err != nil {
+		return err
+	}
+
+	ctx, cancel := context.WithCancel(ctx)
+	var workers sync.WaitGroup
+	defer workers.Wait()
+	defer cancel()
+	workers.Go(func() { mail.Worker{DB: db, Clock: time.Now, Send: sendMail}.Run(ctx) })
+	dailyJob := dailyjob.Service{DB: db, Clock: time.Now}
+	workers.Go(func() { dailyJob.RunScheduler(ctx) })
+	workers.Go(func() { runCleanup(ctx, db) })
+
+	slog.Info("listening", "address", listener.Addr().String(), "tls", settings.TLSCertFile != "")
+	return httpapi.Serve(ctx, listener, httpapi.Dependencies{
+		DB: db, Clock: time.Now, Files: files, Logger: slog.Default(), TrustedProxies: settings.TrustedProxies,
+		Account: account.Settings{
+			Secret: []byte(settings.JWTSecret), BcryptCost: account.DefaultBcryptCost, SignupEnabled: settings.SignupEnabled,
+		},
+	})
+}
+
+func openListener(settings config.Server) (net.Listener, error) {
+	if settings.TLSCertFile == "" {
+		return net.Listen("tcp", settings.HTTPAddr)
+	}
+	certificate, err := tls.LoadX509KeyPair(settings.TLSCertFile, settings.TLSKeyFile)
+	if err != nil {
+		return nil, fmt.Errorf("load TLS_CERT_FILE and TLS_KEY_FILE: %w", err)
+	}
+	return tls.Listen("tcp", settings.HTTPAddr, &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12})
+}
+
+// runCleanup deletes expired account rows periodically until ctx is cancelled.
+func runCleanup(ctx context.Context, db *gorm.DB) {
+	for ticks := time.Tick(cleanupInterval); ; {
+		if err := account.DeleteExpiredRows(ctx, db, time.Now()); err != nil && ctx.Err() == nil {
+			slog.Error("delete expired rows", "error", err)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticks:
+		}
+	}
+}
