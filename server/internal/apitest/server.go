@@ -119,3 +119,11 @@ func newForwardedAddress() string {
 	index := clientCount.Add(1)
 	return fmt.Sprintf("2001:db8:%x:%x::1", index>>16, index&0xffff)
 }
+
+// GetDifferentCode returns a well-formed code that is not code.
+func GetDifferentCode(code string) string {
+	if code == "000000" {
+		return "000001"
+	}
+	return "000000"
+}
