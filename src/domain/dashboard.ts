@@ -10,6 +10,10 @@ export interface EmployeeLine {
   line: LineInUse;
 }
 
+export interface DueLine extends EmployeeLine {
+  dueDate: CalendarDate;
+}
+
 export interface EmployeeDelivery {
   employee: Employee;
   delivery: UnconfirmedDelivery;
@@ -23,9 +27,9 @@ export interface DashboardLists {
   /** Oldest first. */
   disputedDeliveries: EmployeeDelivery[];
   /** Due from today to DASHBOARD_DUE_WINDOW_DAYS ahead, earliest first. */
-  dueLines: EmployeeLine[];
+  dueLines: DueLine[];
   /** Earliest due date first. */
-  overdueLines: EmployeeLine[];
+  overdueLines: DueLine[];
 }
 
 /** Lines with the same due date keep the order of `files`. */
@@ -33,7 +37,7 @@ export function buildDashboardLists(files: PpeFile[], context: DueContext): Dash
   const windowEnd = addCalendarDays(context.today, DASHBOARD_DUE_WINDOW_DAYS);
   const deliveries: EmployeeDelivery[] = [];
   // Grouping by date replaces a sort of thousands of lines with a sort of the distinct dates.
-  const linesByDate: Record<CalendarDate, EmployeeLine[]> = {};
+  const linesByDate: Record<CalendarDate, DueLine[]> = {};
 
   for (const file of files) {
     const { employee } = file;
@@ -41,8 +45,9 @@ export function buildDashboardLists(files: PpeFile[], context: DueContext): Dash
       deliveries.push({ employee, delivery });
     }
     for (const line of getOutstandingLines(file, context)) {
-      if (line.dueReplaceDate !== null && line.dueReplaceDate <= windowEnd) {
-        (linesByDate[line.dueReplaceDate] ??= []).push({ employee, line });
+      const dueDate = line.dueReplaceDate;
+      if (dueDate !== null && dueDate <= windowEnd) {
+        (linesByDate[dueDate] ??= []).push({ employee, line, dueDate });
       }
     }
   }

@@ -10,6 +10,8 @@ interface ListRowProps {
   titleColor?: ColorName;
   /** A string, or strings mixed with nested `<Text variant="secondary">` elements. */
   subtitle?: ReactNode;
+  /** Truncates a subtitle of unbounded length. */
+  subtitleLineCount?: number;
   /** An Avatar or IconTile. */
   leading?: ReactNode;
   /** A Badge. It moves under the subtitle in a compact layout. */
@@ -33,6 +35,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   leading,
   badge,
   trailing,
@@ -64,7 +67,7 @@ export function ListRow({
           {isBadgeBesideTitle && badge}
         </View>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
