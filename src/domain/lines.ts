@@ -39,3 +39,10 @@ export function deductLineQuantity(
     return remainingQuantity > 0 ? { ...line, remainingQuantity } : [];
   });
 }
+
+/** Returns a copy of `lines` with the earliest due date first and lines without one last. */
+export function sortLinesByDueDate(lines: readonly LineInUse[]): LineInUse[] {
+  const getDueTime = ({ dueReplaceDate }: LineInUse) =>
+    dueReplaceDate === null ? Number.MAX_SAFE_INTEGER : Date.parse(dueReplaceDate);
+  return [...lines].sort((first, second) => getDueTime(first) - getDueTime(second));
+}

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HistoryList } from '../../components/ppeFile/HistoryList';
+import { LineSheet } from '../../components/ppeFile/LineSheet';
+import { useLineActions } from '../../components/returns/useLineActions';
+import { ActionTile, ActionTileRow, Banner, Button, SectionHeader } from '../../components/ui';
+import { getOutstandingLines } from '../../domain/employeeSummary';
+import type { Company, PpeFile } from '../../domain/types';
+import { useRefresh } from '../../hooks/useRefresh';
+import { selectDueContext, useAppSelector } from '../../store';
+import { spacing } from '../../styles';
+import { EmployeeHeader } from './EmployeeHeader';
+import { LinesInUseSection } from './LinesInUseSection';
+import { ReturnRecordSheets } from './ReturnRecordSheets';
+import { useHistory } from './useHistory';
+
+export function PpeFileContent({ file, company }: { file: PpeFile; company: Company }) {
+  const { employee } = file;
+  const employeeId = employee.id;
+  const { t } = useTranslation('ppeFile');
+  const navigation = useNavigation();
+  const dueContext = useAppSelector(selectDueContext);
+  const history = useHistory(employeeId);
+  const { onRefresh } = useRefresh();
+  const { openReplacement, openReturn, lineActionSheets } = useLineActions();
+  /** The line or return whose sheet is open. */
+  const [selectedId, setSelectedId] = useState<string>();
+
+  const lines = getOutstandingLines(file, dueContext);
+  const isTerminated = employee.status === 'terminated';
+  const selectedLine = lines.find(line => line.id === selectedId);
+  const selectedEntry = history.items.find(entry => entry.id === selectedId);
+  const closeSheet = () => setSelectedId(undefined);
+
+  function openDelivery(deliveryId: string) {
+    closeSheet();
+    navigation.navigate('DeliveryDetail', { employeeId, deliveryId });
+  }
+
+  function startLineAction(openAction: typeof openReturn) {
+    closeSheet();
+    openAction({ employeeId, lineId: selectedId });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <EmployeeHeader
+        employee={employee}
+        unitName={company.units.find(unit => unit.id === employee.unitId)?.name}
+      />
+      {company.archived ? (
+        <Banner tone="neutral" icon="archive-outline" message={t('archivedCompany')} />
+      ) : (
+        <ActionTileRow>
+          <ActionTile
+            label={t('actions.deliver')}
+            icon="plus"
+            variant={isTerminated ? 'tinted' : 'primary'}
+            onPress={() => navigation.navigate('DeliveryForm', { employeeId })}
+          />
+          <ActionTile
+            label={t('actions.return')}
+            icon="keyboard-return"
+            variant={isTerminated && lines.length > 0 ? 'primary' : 'tinted'}
+            disabled={lines.length === 0}
+            onPress={() => openReturn({ employeeId })}
+          />
+          <ActionTile
+            label={t('actions.replace')}
+            icon="swap-horizontal"
+            disabled={lines.length === 0 || isTerminated}
+            onPress={() => openReplacement({ employeeId })}
+          />
+        </ActionTileRow>
+      )}
+      <LinesInUseSection
+        lines={lines}
+        dueContext={dueContext}
+        isTerminated={isTerminated}
+        canDeliver={!isTerminated && !company.archived}
+        onLinePress={setSelectedId}
+      />
+      <SectionHeader title={t('history.title')} />
+    </View>
+  );
+
+  const lineActions = (
+    <>
+      {!isTerminated && (
+        <Button
+          icon="swap-horizontal"
+          label={t('actions.replace')}
+          onPress={() => startLineAction(openReplacement)}
+        />
+      )}
+      <Button
+        variant={isTerminated ? 'primary' : 'secondary'}
+        icon="keyboard-return"
+        label={t('actions.return')}
+        onPress={() => startLineAction(openReturn)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <HistoryList
+        history={history}
+        timeZone={company.timeZone}
+        header={header}
+        onEntryPress={({ id, delivery }) => (delivery ? openDelivery(id) : setSelectedId(id))}
+        onRefresh={onRefresh}
+      />
+      {selectedLine && (
+        <LineSheet
+          line={selectedLine}
+          dueContext={dueContext}
+          actions={!company.archived && lineActions}
+          onOpenDelivery={() => openDelivery(selectedLine.deliveryId)}
+          onClose={closeSheet}
+        />
+      )}
+      {selectedEntry?.ppeReturn && (
+        <ReturnRecordSheets
+          company={company}
+          ppeReturn={selectedEntry.ppeReturn}
+          unsentState={selectedEntry.unsentState}
+          onClose={closeSheet}
+        />
+      )}
+      {lineActionSheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,3 @@
+export function PpeFileScreen() {
+  return null;
+}
