@@ -1,0 +1,120 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"testing"
+
+	"gearproof/server/internal/apitest"
+	"gearproof/server/internal/apitypes"
+	"gearproof/server/internal/model"
+)
+
+type object = apitest.Object
+
+// storedID stands in a body for the id of the tenant's record of this kind, a key of tenant.ids.
+type storedID string
+
+// generatedID stands in a body for an id that the client generates for a new record of this kind.
+type generatedID string
+
+type employeeAccess int
+
+const (
+	noAccess employeeAccess = iota
+	ownRecordAccess
+	memberAccess
+)
+
+// isolationCase describes a request that succeeds for the admin of a new tenant. A path or query
+// parameter gets the id in tenant.ids under its own name.
+type isolationCase struct {
+	// body must have a storedID or a generatedID at every id field of the schema.
+	body           object
+	employeeAccess employeeAccess
+}
+
+var (
+	employeeBody = object{"name": "Maria", "registrationNo": "7", "jobTitle": "Welder", "unitId": storedID("unitId"), "hireDate": "2020-01-01"}
+	ppeItemBody  = object{"name": "Boots", "category": "feet", "certificateNo": "1"}
+	voidBody     = object{"reason": "Mistake"}
+)
+
+// isolationCases needs an entry for every operationId under /companies/{companyId}.
+var isolationCases = map[string]isolationCase{
+	"getCompany":    {employeeAccess: memberAccess},
+	"updateCompany": {body: object{"name": "Renamed"}},
+	"createUnit":    {body: object{"name": "Plant 2"}},
+	"updateUnit":    {body: object{"name": "Plant 2"}},
+
+	"listInvitations":  {},
+	"createInvitation": {body: object{"email": "invited@example.com", "role": "employee", "employeeId": storedID("employeeId")}},
+	"resendInvitation": {},
+	"revokeInvitation": {},
+
+	"getSnapshot":   {},
+	"listEmployees": {},
+	"createEmployee": {body: object{
+		"id": generatedID("employeeId"), "name": "Maria", "registrationNo": "7", "jobTitle": "Welder",
+		"unitId": storedID("unitId"), "hireDate": "2020-01-01",
+	}},
+	"getEmployee":         {employeeAccess: ownRecordAccess},
+	"updateEmployee":      {body: employeeBody},
+	"listTimelineEntries": {employeeAccess: ownRecordAccess},
+	"createStatusChange":  {body: object{"to": "active", "effectiveDate": "2027-03-01", "reason": "Returned"}},
+	"voidStatusChange":    {body: voidBody},
+
+	"listPpeItems":  {},
+	"createPpeItem": {body: ppeItemBody},
+	"updatePpeItem": {body: ppeItemBody},
+
+	"createDelivery": {body: object{
+		"id": generatedID("deliveryId"), "employeeId": storedID("employeeId"), "deliveredAt": apitest.StartTime, "confirmMethod": "online",
+		"lines": []object{{
+			"id": generatedID("lineId"), "ppeItemId": storedID("ppeItemId"), "quantity": 1,
+			"replacedLine": object{"returnId": generatedID("returnId"), "lineId": storedID("lineId"), "reason": "worn", "condition": "worn"},
+		}},
+	}},
+	"getDelivery":          {employeeAccess: ownRecordAccess},
+	"getDeliverySignature": {employeeAccess: ownRecordAccess},
+	"voidDelivery":         {body: voidBody},
+	"createReturn": {body: object{
+		"id": generatedID("returnId"), "lineId": storedID("lineId"), "quantity": 1, "reason": "lost", "returnedAt": apitest.StartTime,
+	}},
+	"voidReturn": {body: voidBody},
+
+	"listAlerts":     {},
+	"getAlertCounts": {},
+}
+
+// tenant is a company with one record of each kind, all of one employee.
+type tenant struct {
+	*apitest.Company
+
+	ids map[string]string
+}
+
+func createTenant(t *testing.T, server *apitest.Server) tenant {
+	t.Helper()
+	company := server.CreateCompany()
+	createRecord := func(path string, body any) string {
+		return apitest.Decode[struct{ ID string }](company.Admin.Post(company.Path+path, body), http.StatusCreated).ID
+	}
+	ids := map[string]string{"companyId": company.ID, "unitId": company.UnitID, "employeeId": company.CreateEmployee("João").ID}
+	ids["ppeItemId"] = createRecord("/ppe-items", object{"name": "Gloves", "category": "hands", "certificateNo": "2", "replaceIntervalDays": 10})
+	createDelivery := func(lineID string) string {
+		return createRecord("/deliveries", server.NewSignedDeliveryBody(object{
+			"id": model.NewID(), "employeeId": ids["employeeId"], "deliveredAt": apitest.StartTime, "confirmMethod": "onsite",
+			"lines": []object{{"id": lineID, "ppeItemId": ids["ppeItemId"], "quantity": 3}},
+		}, server.NewSignatureImage()))
+	}
+	// The return belongs to a second delivery, so that the first can be voided.
+	ids["deliveryId"], ids["lineId"] = createDelivery(model.NewID()), model.NewID()
+	createDelivery(ids["lineId"])
+	ids["returnId"] = createRecord("/returns",
+		object{"id": model.NewID(), "lineId": ids["lineId"], "quantity": 1, "reason": "lost", "returnedAt": apitest.StartTime})
+	ids["statusChangeId"] = createRecord("/employees/"+ids["employeeId"]+"/status-changes",
+		object{"to": "on_leave", "effectiveDate": "2027-03-01", "reason": "Leave"})
+	ids["invitationId"] = createRecord("/invitations",
+		object{"email": apitest.NewEmail(), "role": apitypes.RoleEmployee, "employeeId": company.CreateEmployee("Invited").ID})
+	return tenant{Company: company, ids: ids}
+}
