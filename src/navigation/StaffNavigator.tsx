@@ -7,6 +7,7 @@ import { CompanyPickerScreen } from '../screens/companies/CompanyPickerScreen';
 import { DueLinesScreen } from '../screens/dashboard/DueLinesScreen';
 import { PendingDeliveriesScreen } from '../screens/dashboard/PendingDeliveriesScreen';
 import { DeliveryFormScreen } from '../screens/deliveries/DeliveryFormScreen';
+import { SignatureScreen } from '../screens/deliveries/SignatureScreen';
 import { EmployeeFormScreen } from '../screens/employees/EmployeeFormScreen';
 import { EmployeePickerScreen } from '../screens/employees/EmployeePickerScreen';
 import { DeliveryDetailScreen } from '../screens/ppeFile/DeliveryDetailScreen';
@@ -36,6 +37,12 @@ export function StaffNavigator() {
           <Stack.Screen name="PpeFile" component={PpeFileScreen} />
           <Stack.Screen name="DeliveryDetail" component={DeliveryDetailScreen} />
           <Stack.Screen name="DeliveryForm" component={DeliveryFormScreen} />
+          {/* A stroke that starts at the screen's edge must not swipe back. */}
+          <Stack.Screen
+            name="Signature"
+            component={SignatureScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="PpeItemDetail" component={PpeItemDetailScreen} />
           <Stack.Screen name="PpeItemForm" component={PpeItemFormScreen} />
         </Stack.Group>

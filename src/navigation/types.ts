@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { SignatureRequest } from '../components/deliveries/useDeliveryForm';
 import type { EmployeeStatus } from '../domain/types';
 
 export type AuthStackParams = {
@@ -29,6 +30,7 @@ export type StaffStackParams = {
   PpeFile: { employeeId: string };
   DeliveryDetail: { employeeId: string; deliveryId: string };
   DeliveryForm: { employeeId: string };
+  Signature: SignatureRequest;
   PpeItemDetail: { ppeItemId: string };
   PpeItemForm: { ppeItemId: string } | undefined;
 };

@@ -1,1 +1,34 @@
-export const returns = {};
+export const returns = {
+  nothingInUse: 'This employee has no PPE in use',
+  lineClosed: 'This item is no longer in use',
+  inUseSince: '{{quantity, number}} in use since {{date}}',
+  reason: 'Reason',
+  picker: {
+    replacement: 'What is being replaced?',
+    return: 'What is being returned?',
+    selectAll: 'Select all',
+    selectNone: 'Clear selection',
+    continue_zero: 'Continue',
+    continue_one: 'Continue with {{count, number}} item',
+    continue_other: 'Continue with {{count, number}} items',
+  },
+  replacement: {
+    title_one: 'Replace {{item}}',
+    title_other: 'Replace {{count, number}} items',
+    quantity: 'Quantity to replace',
+    condition: 'Condition of the old item',
+    newItem: 'New item',
+    changeItem: 'Change item',
+  },
+  return: {
+    title_one: 'Return {{item}}',
+    title_other: 'Return {{count, number}} items',
+    quantity: 'Quantity to return',
+    condition: 'Condition',
+    date: 'Return date',
+    save_one: 'Save return',
+    save_other: 'Save {{count, number}} returns',
+    saved_one: 'Return saved',
+    saved_other: '{{count, number}} returns saved',
+  },
+};
