@@ -28,7 +28,7 @@ func RecomputeItem(tx *auditlog.Transaction, ppeItemID string) error {
 
 // RecomputeEmployee brings the alerts of one employee's lines up to date after a status change.
 func RecomputeEmployee(tx *auditlog.Transaction, employeeID string) error {
-	return recompute(tx, "line.employee_id IN @ids", []string{employeeID}, resolveReplacementAlerts, openReplacementAlerts)
+	return recompute(tx, "employee.id IN @ids", []string{employeeID}, resolveReplacementAlerts, openReplacementAlerts)
 }
 
 // RecomputeLines brings the alerts of lines, as just stored, and of their items up to date.

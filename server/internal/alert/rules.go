@@ -15,13 +15,6 @@ const (
 			WHERE line.company_id = item.company_id AND line.ppe_item_id = item.id AND line.state = 'in_use'
 			LIMIT 1) IS NOT NULL`
 
-	lineTables = `delivery_lines line
-		JOIN ppe_items item ON item.company_id = line.company_id AND item.id = line.ppe_item_id
-		JOIN employees employee ON employee.company_id = line.company_id AND employee.id = line.employee_id`
-
-	openLineAlert = `alerts alert ON alert.company_id = line.company_id AND alert.kind = 'replacement_due'
-		AND alert.is_open = TRUE AND alert.ref_id = line.id`
-
 	openItemAlert = `alerts alert ON alert.company_id = item.company_id AND alert.kind = 'certificate_expiry'
 		AND alert.is_open = TRUE AND alert.ref_id = item.id`
 
@@ -33,11 +26,20 @@ const (
 	openReplacementAlerts = insertAlerts + `
 		SELECT line.company_id, UUID(), 'replacement_due', line.id, item.id, employee.id, employee.unit_id,
 			line.due_replace_date, 'open', @now
-		FROM ` + lineTables + ` LEFT JOIN ` + openLineAlert + `
+		FROM delivery_lines line
+		JOIN ppe_items item ON item.company_id = line.company_id AND item.id = line.ppe_item_id
+		JOIN employees employee ON employee.company_id = line.company_id AND employee.id = line.employee_id
+		LEFT JOIN alerts alert ON alert.company_id = line.company_id AND alert.kind = 'replacement_due'
+			AND alert.is_open = TRUE AND alert.ref_id = line.id
 		WHERE line.company_id = @companyID AND alert.id IS NULL AND ` + isReplacementDue + ` AND `
 
-	resolveReplacementAlerts = `UPDATE ` + lineTables + ` JOIN ` + openLineAlert + setResolved + `
-		WHERE line.company_id = @companyID
+	// The join order is fixed because the optimiser otherwise starts from every line ever delivered.
+	resolveReplacementAlerts = `UPDATE alerts alert
+		STRAIGHT_JOIN delivery_lines line ON line.company_id = alert.company_id AND line.id = alert.ref_id
+		STRAIGHT_JOIN ppe_items item ON item.company_id = alert.company_id AND item.id = alert.ppe_item_id
+		STRAIGHT_JOIN employees employee ON employee.company_id = alert.company_id AND employee.id = alert.employee_id
+		` + setResolved + `
+		WHERE alert.company_id = @companyID AND alert.kind = 'replacement_due' AND alert.is_open = TRUE
 			AND (alert.due_date = line.due_replace_date AND ` + isReplacementDue + `) IS NOT TRUE AND `
 
 	openCertificateAlerts = insertAlerts + `
