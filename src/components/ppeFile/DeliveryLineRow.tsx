@@ -4,7 +4,7 @@ import type { DeliveryLine } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 import { CategoryTile } from '../ppe/CategoryTile';
-import { Badge, ListRow } from '../ui';
+import { Badge, ListRow, Text } from '../ui';
 import { formatItemLabel } from './recordTexts';
 
 interface DeliveryLineRowProps {
@@ -21,12 +21,12 @@ export function DeliveryLineRow({ line, timeZone, isEffective }: DeliveryLineRow
   const { size, lot, certificateNo, quantity, remainingQuantity, replacedReturn } = line;
   const isInUse = line.state === 'in_use';
 
+  const subtitle = joinDetails(
+    size && t('line.size', { size }),
+    lot && t('line.lot', { lot }),
+    certificateNo && t('line.certificate', { certificateNo }),
+  );
   const details = [
-    joinDetails(
-      size && t('line.size', { size }),
-      lot && t('line.lot', { lot }),
-      certificateNo && t('line.certificate', { certificateNo }),
-    ),
     line.productExpiry && t('line.productExpiry', { date: formatDate(line.productExpiry) }),
     line.dueReplaceDate && t('line.replaceBy', { date: formatDate(line.dueReplaceDate) }),
     replacedReturn &&
@@ -44,7 +44,7 @@ export function DeliveryLineRow({ line, timeZone, isEffective }: DeliveryLineRow
         }),
         line.closeReason && translateDomain(`returnReason.${line.closeReason}`),
       ),
-  ];
+  ].filter(Boolean);
   const stateLabel =
     isInUse && remainingQuantity < quantity
       ? t('line.remaining', { remainingQuantity, quantity })
@@ -53,9 +53,11 @@ export function DeliveryLineRow({ line, timeZone, isEffective }: DeliveryLineRow
   return (
     <ListRow
       title={formatItemLabel(t, line.itemName, quantity)}
-      subtitle={details.filter(Boolean).join('\n')}
+      subtitle={subtitle}
       leading={<CategoryTile category={line.category} />}
       badge={isEffective && <Badge tone={isInUse ? 'primary' : 'neutral'} label={stateLabel} />}
-    />
+    >
+      {details.length > 0 && <Text variant="secondary">{details.join('\n')}</Text>}
+    </ListRow>
   );
 }
