@@ -10,3 +10,4 @@ export {
   FormTextField,
 } from './formFields';
 export { getErrorMessage, showErrorToast, showFormError } from './requestErrors';
+export { createDaysSchema, FormDaysField } from './FormDaysField';

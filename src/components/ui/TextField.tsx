@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles';
@@ -13,6 +13,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   icon?: IconName;
   /** A unit after the value, such as "days". */
   suffix?: string;
+  /** A plain IconButton at the end of the input. */
+  trailingAction?: ReactNode;
 }
 
 /** A labeled input. `secureTextEntry` adds a button that reveals the password. */
@@ -23,6 +25,7 @@ export function TextField({
   error,
   icon,
   suffix,
+  trailingAction,
   secureTextEntry = false,
   onFocus,
   onBlur,
@@ -60,6 +63,7 @@ export function TextField({
             {suffix}
           </Text>
         ) : null}
+        {trailingAction}
         {secureTextEntry && (
           <IconButton
             variant="plain"

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sumQuantitiesInUse } from '../../domain/catalog';
 import { buildDashboardLists, type EmployeeLine } from '../../domain/dashboard';
 import { countEmployeesByStatus, listJobTitles } from '../../domain/employeeRoster';
 import { applyQueueEntry } from '../../domain/queueOperations';
@@ -75,3 +76,6 @@ export const selectQueueClosedLines = createSelector(
       ),
     ),
 );
+
+/** The quantity in use in the active scope, by ppeItemId. */
+export const selectQuantitiesInUse = createSelector([selectPpeFiles], sumQuantitiesInUse);

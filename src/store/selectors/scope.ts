@@ -85,3 +85,9 @@ export const selectDueContext = createSelector(
   (today, timeZone, company, ppeItems) =>
     createDueContext({ today, timeZone, alertLeadDays: company?.alertLeadDays ?? 0, ppeItems }),
 );
+
+/** True for an admin of an active company that is not archived. */
+export function selectCanAdminister(state: RootState): boolean {
+  const company = selectActiveCompany(state);
+  return company?.role === 'admin' && !company.archived;
+}

@@ -17,6 +17,7 @@ export const companies = {
       'Ask your safety manager to add you to the safety team of a company.',
   },
   form: {
+    newTitle: 'New company',
     name: 'Company name',
     taxId: 'Tax ID',
     units: 'Units',

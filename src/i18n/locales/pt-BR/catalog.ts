@@ -1,3 +1,107 @@
 import type { catalog as english } from '../en/catalog';
 
-export const catalog: typeof english = {};
+export const catalog: typeof english = {
+  search: 'Nome, CA ou fabricante',
+  filter: 'Filtrar o catálogo',
+  archived: 'Arquivado',
+  archivedFilter: 'Arquivados',
+  addItem: 'Adicionar item',
+  editItem: 'Editar item',
+  noInterval: 'Sem prazo fixo',
+  empty: {
+    title: 'Nenhum EPI no catálogo',
+    message: 'Cadastre os equipamentos que você entrega, com o CA e o prazo de troca.',
+    messageWithoutPermission: 'Os equipamentos cadastrados por um administrador aparecerão aqui.',
+    action: 'Adicionar primeiro item',
+  },
+  noResults: {
+    title: 'Nenhum item encontrado',
+    message: 'Confira a grafia ou escolha outro filtro.',
+  },
+  row: {
+    inUse: 'em uso',
+    interval_one: 'todo dia',
+    interval_other: 'a cada {{count, number}} dias',
+  },
+  certificate: {
+    number: 'CA {{number}}',
+    none: 'Sem CA',
+    expired: 'CA vencido',
+    expiresIn_zero: 'CA vence hoje',
+    expiresIn_one: 'CA vence em {{count, number}} dia',
+    expiresIn_other: 'CA vence em {{count, number}} dias',
+  },
+  fields: {
+    name: 'Nome do item',
+    category: 'Categoria',
+    manufacturer: 'Fabricante',
+    certificateNo: 'Número do CA',
+    certificateExpiry: 'Validade do CA',
+    replaceIntervalDays: 'Prazo de troca',
+    alertLeadDays: 'Antecedência do alerta',
+    sizes: 'Tamanhos',
+    disposable: 'Descartável',
+  },
+  detail: {
+    title: 'Item do catálogo',
+    assignedEmployees: 'Quem está usando',
+    employeeCount_one: '{{count, number}} funcionário',
+    employeeCount_other: '{{count, number}} funcionários',
+    quantity_one: '{{count, number}} em uso',
+    quantity_other: '{{count, number}} em uso',
+    size: 'tam. {{size}}',
+    emptyTitle: 'Ninguém está com este item',
+    emptyMessage: 'Os funcionários aparecem aqui após a entrega.',
+  },
+  form: {
+    newTitle: 'Novo item',
+    namePlaceholder: 'Por exemplo, luva nitrílica',
+    replacement: 'Troca',
+    details: 'Detalhes',
+    companyLeadDays: 'Padrão da empresa: {{days}}',
+    leadSuggestion_one:
+      'Com a antecedência de {{count, number}} dia da empresa, toda entrega já abriria um alerta.',
+    leadSuggestion_other:
+      'Com a antecedência de {{count, number}} dias da empresa, toda entrega já abriria um alerta.',
+    applyLeadSuggestion_zero: 'Usar 0 dias',
+    applyLeadSuggestion_one: 'Usar {{count, number}} dia',
+    applyLeadSuggestion_other: 'Usar {{count, number}} dias',
+    disposableHint: 'Não precisa ser devolvido, como plugues e máscaras',
+    sizesPlaceholder: 'Separe por vírgulas',
+    sizePresetsLabel: 'Grades de tamanho comuns',
+    sizePresets: {
+      clothing: {
+        label: 'P a XG',
+        sizes: 'P, M, G, GG, XG',
+      },
+      gloves: {
+        label: '7 a 11',
+        sizes: '7, 8, 9, 10, 11',
+      },
+      footwear: {
+        label: '35 a 46',
+        sizes: '35, 36, 37, 38, 39, 40, 41, 42, 43, 44, 45, 46',
+      },
+    },
+    saved: 'Item salvo',
+    notPermittedTitle: 'Você não pode editar este catálogo',
+    notPermittedMessage: 'Só administradores podem, e apenas se a empresa não estiver arquivada.',
+  },
+  archive: {
+    action: 'Arquivar item',
+    title: 'Arquivar {{name}}?',
+    message:
+      'Ele não poderá mais ser entregue. As entregas anteriores e os itens em uso continuam nas fichas, e você pode restaurá-lo quando quiser.',
+    confirm: 'Arquivar',
+    done: 'Item arquivado',
+    notice: 'Este item está arquivado e não pode ser entregue.',
+    restore: 'Restaurar item',
+    restored: 'Item restaurado',
+  },
+  errors: {
+    nameRequired: 'Informe o nome do item',
+    categoryRequired: 'Escolha uma categoria',
+    tooManySizes: 'Use no máximo {{limit}} tamanhos',
+    sizeTooLong: 'Separe os tamanhos por vírgulas, cada um com até {{limit}} caracteres',
+  },
+};

@@ -19,6 +19,7 @@ export const companies: typeof english = {
       'Peça ao gestor de segurança para incluir você na equipe de segurança de uma empresa.',
   },
   form: {
+    newTitle: 'Nova empresa',
     name: 'Nome da empresa',
     taxId: 'CNPJ',
     units: 'Unidades',
