@@ -1,1 +1,22 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alerts',
+  urgencyFilter: 'Urgency',
+  filters: { all: 'All', overdue: 'Overdue', upcoming: 'Due soon' },
+  filterWithCount: '{{label}} {{total, number}}',
+  certificates: 'Expiring certificates',
+  replacements: 'Replacements due',
+  certificateNo: 'Cert. {{certificateNo}}',
+  inUse: '{{total, number}} in use',
+  notReturned: 'Not returned',
+  replace: 'Replace {{itemName}} for {{employeeName}}',
+  return: 'Return {{itemName}} from {{employeeName}}',
+  loadFailed: 'The alerts could not be loaded',
+  incomplete: 'Some alerts may be missing',
+  empty: {
+    title: 'No alerts',
+    all: 'Replacements and certificates appear here before they are due.',
+    overdue: 'Nothing is overdue.',
+    upcoming: 'Nothing is due soon.',
+    archived: 'An archived company raises no alerts.',
+  },
+};

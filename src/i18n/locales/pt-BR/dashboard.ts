@@ -1,3 +1,34 @@
 import type { dashboard as english } from '../en/dashboard';
 
-export const dashboard: typeof english = {};
+export const dashboard: typeof english = {
+  switchScope: 'Trocar de empresa ou unidade: {{scope}}',
+  openSettings: 'Conta e configurações',
+  archived: { title: 'Arquivada', message: 'esta empresa é somente leitura' },
+  counts: {
+    active: 'Funcionários ativos',
+    pending: 'Entregas a confirmar',
+    dueWithin30Days: 'Vencem em 30 dias',
+    overdue: 'Vencidos',
+  },
+  deliver: 'Entregar EPI',
+  addEmployee: 'Novo funcionário',
+  attention: {
+    title: 'Precisa de atenção',
+    quote: '“{{note}}”',
+    emptyTitle: 'Nada precisa de atenção',
+    emptyMessage: 'Nenhum EPI vencido e nenhuma entrega contestada.',
+  },
+  dueLines: {
+    dueWithin30Days: {
+      title: 'Nada vence em 30 dias',
+      message: 'Os EPIs aparecem aqui 30 dias antes da data de troca.',
+    },
+    overdue: { title: 'Nada está vencido', message: 'Nenhum EPI em uso passou da data de troca.' },
+  },
+  pending: {
+    deliveryCount_one: '{{count, number}} entrega',
+    deliveryCount_other: '{{count, number}} entregas',
+    emptyTitle: 'Nenhuma confirmação pendente',
+    emptyMessage: 'As entregas ficam aqui até o funcionário confirmar.',
+  },
+};

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Alert } from '../../domain/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectAssignedEmployees, useAppSelector } from '../../store';
+import { joinDetails } from '../../utils/joinDetails';
+import { Badge, IconTile, ListRow } from '../ui';
+import { useDueDate } from './useDueDate';
+
+export function CertificateAlertRow({ alert }: { alert: Alert }) {
+  const { t } = useTranslation('alerts');
+  const navigation = useNavigation();
+  const { formatDuePhrase } = useFormatters();
+  const { ppeItemId, certificateNo } = alert;
+  const { daysLeft, tone } = useDueDate(alert.dueDate);
+  const lineCount = useAppSelector(state => selectAssignedEmployees(state, ppeItemId).length);
+
+  return (
+    <ListRow
+      testID="certificate-alert-row"
+      leading={<IconTile icon="certificate-outline" tone={tone} />}
+      title={alert.itemName}
+      subtitle={joinDetails(
+        certificateNo && t('certificateNo', { certificateNo }),
+        t('inUse', { total: lineCount }),
+      )}
+      badge={<Badge label={formatDuePhrase(daysLeft)} tone={tone} />}
+      onPress={() => navigation.navigate('PpeItemDetail', { ppeItemId })}
+    />
+  );
+}
