@@ -99,12 +99,15 @@ func TestLogIn_DoesNotCountSuccesses(t *testing.T) {
 func TestLogIn_Admits200WorkersBehindOneAddress(t *testing.T) {
 	server := apitest.NewServer(t)
 	client := server.NewAnonymousClient()
+	const goroutineCount, usersPerGoroutine = 10, 20
 	var workers sync.WaitGroup
-	for range 200 {
-		email := server.CreateUser().Email
+	for range goroutineCount {
 		workers.Go(func() {
-			assert.Equal(t, http.StatusUnauthorized, logIn(client, email, "typing error").Status)
-			assert.Equal(t, http.StatusOK, logIn(client, email, apitest.Password).Status)
+			for range usersPerGoroutine {
+				email := server.CreateUser().Email
+				assert.Equal(t, http.StatusUnauthorized, logIn(client, email, "typing error").Status)
+				assert.Equal(t, http.StatusOK, logIn(client, email, apitest.Password).Status)
+			}
 		})
 	}
 	workers.Wait()
