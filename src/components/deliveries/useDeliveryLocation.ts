@@ -4,7 +4,7 @@ import type { Coordinates } from '../../services/LocationProvider';
 import { useServices } from '../../services/ServicesContext';
 
 /** The longest that an unfinished location request may delay a save. */
-export const MAX_LOCATION_DELAY_MS = 3000;
+const MAX_LOCATION_DELAY_MS = 3000;
 
 /** Null means that the permission was denied or the lookup failed. */
 export type DeliveryLocation = Coordinates | null | 'pending';
