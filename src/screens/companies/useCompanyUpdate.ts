@@ -2,7 +2,6 @@ import type { Unit } from '../../domain/types';
 import {
   isApiError,
   useCreateUnitMutation,
-  useGetCompanyQuery,
   useUpdateCompanyMutation,
   useUpdateUnitMutation,
 } from '../../store/api';
@@ -19,7 +18,6 @@ function mapUnitError(error: unknown, index: number): unknown {
  * with the stored units, so calling it again after a failure sends only what is missing.
  */
 export function useCompanyUpdate(companyId: string) {
-  const { refetch } = useGetCompanyQuery({ companyId }, { refetchOnMountOrArgChange: false });
   const [updateCompany] = useUpdateCompanyMutation();
   const [createUnit] = useCreateUnitMutation();
   const [updateUnit] = useUpdateUnitMutation();
@@ -40,7 +38,8 @@ export function useCompanyUpdate(companyId: string) {
   }
 
   return async ({ units, ...companyPatch }: CompanyValues, form: CompanyFormState) => {
-    const stored = await refetch().unwrap();
+    // Unlike a query, which can be served from the cache, the response lists the current units.
+    const stored = await updateCompany({ companyId, companyPatch }).unwrap();
     const unlistedUnits = stored.units.filter(({ id }) => !units.some(unit => unit.unitId === id));
     for (const [index, unit] of units.entries()) {
       try {
@@ -50,6 +49,5 @@ export function useCompanyUpdate(companyId: string) {
         throw mapUnitError(error, index);
       }
     }
-    await updateCompany({ companyId, companyPatch }).unwrap();
   };
 }
