@@ -20,7 +20,7 @@ linters:
       # A package never imports a higher layer. Tests may, to arrange their data.
       rules:
         fiber:
-          files: ['$all', '!**/internal/httpapi/**', '!$test']
+          files: ['$all', '!**/internal/httpapi/**', '!**/internal/apitest/**', '!$test']
           deny:
             - { pkg: github.com/gofiber, desc: only httpapi imports Fiber }
         layer-1:
@@ -33,9 +33,14 @@ linters:
             - '**/internal/filestore/**'
             - '**/internal/apperror/**'
             - '**/internal/i18n/**'
+            - '**/internal/apitypes/**'
+            - '**/internal/civil/**'
+            - '**/internal/onetimecode/**'
+            - '**/internal/throttle/**'
           deny:
             - { pkg: gearproof/server/internal/auditlog, desc: it is in layer 2 }
             - { pkg: gearproof/server/internal/alert, desc: it is in layer 2 }
+            - { pkg: gearproof/server/internal/invitation, desc: it is in layer 2 }
             - { pkg: gearproof/server/internal/notification, desc: it is in layer 2 }
             - { pkg: gearproof/server/internal/account, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/company, desc: it is in layer 3 }
@@ -56,6 +61,7 @@ linters:
             - '!$test'
             - '**/internal/auditlog/**'
             - '**/internal/alert/**'
+            - '**/internal/invitation/**'
             - '**/internal/notification/**'
           deny:
             - { pkg: gearproof/server/internal/account, desc: it is in layer 3 }

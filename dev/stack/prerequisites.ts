@@ -2,7 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell starts no browser UI, so it needs far less CPU.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function checkGoInstalled(): void {
   if (spawnSync('go', ['version']).error) {
@@ -15,8 +16,8 @@ export function findChromiumPath(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap(directory =>
-        CHROMIUM_NAMES.map(name => path.join(directory, name)),
+    : CHROMIUM_NAMES.flatMap(name =>
+        PATH.split(path.delimiter).map(directory => path.join(directory, name)),
       );
   const chromiumPath = candidates.find(candidate => existsSync(candidate));
   if (chromiumPath === undefined) {

@@ -47,7 +47,10 @@ async function setSafeAreaInsets(page: Page, insets: TestFixtures['safeAreaInset
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  launchOptions: [({}, use) => use({ executablePath: findChromiumPath() }), { scope: 'worker' }],
+  launchOptions: [
+    ({}, use) => use({ executablePath: findChromiumPath(), args: ['--disable-gpu'] }),
+    { scope: 'worker' },
+  ],
   stack: [({}, use) => use(readStackDescription()), { scope: 'worker' }],
   apiUrl: [({ stack }, use) => use(stack.apiUrl), { scope: 'worker' }],
   readEmailCode: [

@@ -12,7 +12,7 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/gofiber/fiber/v3" //nolint:depguard // The harness calls App.Test of the real application.
+	"github.com/gofiber/fiber/v3"
 	"github.com/stretchr/testify/require"
 
 	"gearproof/server/internal/apitypes"
