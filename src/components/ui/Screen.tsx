@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidths, createThemedStyles, spacing, useTheme } from '../../styles';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
@@ -22,6 +26,8 @@ interface ScreenProps {
   scrollable?: boolean;
   /** Enables pull to refresh when `scrollable` is true. */
   onRefresh?: RefreshHandler;
+  /** Receives the scroll view when `scrollable` is true. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   background?: 'background' | 'surface';
   testID?: string;
   children: ReactNode;
@@ -34,6 +40,7 @@ export function Screen({
   footer,
   scrollable = true,
   onRefresh,
+  scrollRef,
   background = 'background',
   testID,
   children,
@@ -64,6 +71,7 @@ export function Screen({
       </View>
       {scrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           style={styles.fill}
           contentContainerStyle={styles.content}
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
