@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, openPpeFile, signInToUnit } from './support/app';
+import { getButton, getField, getText } from './support/app';
+import { getLinesInUse, signInToPpeFile } from './support/deliveries';
 import { expect, test } from './support/fixtures';
-import type { Plant } from './support/plant';
+import { getHistoryEntry } from './support/ppeFile';
 
 const EMPLOYEE_NAME = 'João Pereira';
-
-async function openEmployeeFile(page: Page, plant: Plant): Promise<void> {
-  await signInToUnit(page, plant.technician);
-  await openPpeFile(page, EMPLOYEE_NAME);
-}
-
-const getLinesInUse = (page: Page) => page.getByTestId('lines-in-use');
-const getHistoryEntry = (page: Page, text: string) =>
-  page.getByTestId('history-entry').filter({ hasText: text });
 
 async function submitVoid(page: Page, action: string, reason: string): Promise<void> {
   await getButton(page, action).tap();
@@ -37,7 +29,7 @@ test('lists every kind of record in the history', async ({ page, plant }) => {
   const update = { name, registrationNo, unitId, hireDate, jobTitle: 'Foreman' };
   await plant.companyApi.put(`/employees/${id}`, update);
 
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await expect(getHistoryEntry(page, 'Job title changed')).toContainText('Welder → Foreman');
   await expect(getHistoryEntry(page, 'Active → On leave')).toContainText('Medical leave');
@@ -54,7 +46,7 @@ test('loads older history entries on scroll', async ({ page, plant }) => {
   for (let dayOffset = -45; dayOffset < 0; dayOffset++) {
     await file.deliverItems(dayOffset, ['goggles'], { isPending: true });
   }
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
   await getHistoryEntry(page, 'Replaced Safety goggles').first().hover();
 
   await expect(async () => {
@@ -66,7 +58,7 @@ test('loads older history entries on scroll', async ({ page, plant }) => {
 test('shows the record of a delivery with its signature', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   const delivery = await file.deliverItems(-3, ['nitrileGloves']);
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await getLinesInUse(page).getByRole('button').tap();
   await getButton(page, 'View delivery').tap();
@@ -87,7 +79,7 @@ test('shows the record of a delivery with its signature', async ({ page, plant }
 test('removes the lines of a voided delivery from In use', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-3, ['hardHat']);
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await getHistoryEntry(page, 'Delivered Hard hat').tap();
   await submitVoid(page, 'Void delivery', 'Wrong employee');
@@ -101,7 +93,7 @@ test('reopens the replaced line when a replacement is voided', async ({ page, pl
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-35, ['nitrileGloves']);
   await file.deliverItems(-1, ['nitrileGloves']);
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
   await expect(getLinesInUse(page)).toContainText('In 29 days');
 
   await getHistoryEntry(page, 'Replaced Nitrile gloves').tap();
@@ -115,7 +107,7 @@ test('reopens the line when a return is voided', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-9, ['hardHat']);
   await file.returnItem(-2, 'hardHat', 'worn');
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await getHistoryEntry(page, 'Returned Hard hat').tap();
   await submitVoid(page, 'Void return', 'Wrong item');
@@ -128,7 +120,7 @@ test('shows the refusal to void a delivery that has a later return', async ({ pa
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-9, ['hardHat']);
   await file.returnItem(-2, 'hardHat', 'worn');
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await getHistoryEntry(page, 'Delivered Hard hat').tap();
   await submitVoid(page, 'Void delivery', 'Wrong employee');
@@ -140,7 +132,7 @@ test('shows the refusal to void a delivery that has a later return', async ({ pa
 test('requires a reason to void', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-3, ['hardHat']);
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await getHistoryEntry(page, 'Delivered Hard hat').tap();
   await submitVoid(page, 'Void delivery', '  ');
@@ -148,16 +140,19 @@ test('requires a reason to void', async ({ page, plant }) => {
   await expect(getText(page, 'Say why this record is a mistake')).toBeVisible();
 });
 
-test('disables voiding while offline', async ({ page, plant }) => {
+test('disables voiding once a request finds no connection', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-3, ['hardHat']);
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
   await getHistoryEntry(page, 'Delivered Hard hat').tap();
+  await getButton(page, 'Void delivery').tap();
+  await page.getByAltText(/^Signature of/).waitFor({ state: 'attached' });
+  await getField(page, 'Reason').fill('Wrong employee');
+  const sheet = page.getByRole('dialog');
 
   await page.context().setOffline(true);
-  await getButton(page, 'Void delivery').tap();
+  await sheet.getByRole('button', { name: 'Void delivery' }).tap();
 
-  const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('Voiding needs a connection.');
   await expect(sheet.getByRole('button', { name: 'Void delivery' })).toBeDisabled();
 });
@@ -167,7 +162,7 @@ test('marks the lines of a terminated employee as not returned', async ({ page, 
   await file.deliverItems(-9, ['hardHat', 'earPlugs']);
   await file.changeStatus(-1, 'terminated', 'Resigned');
 
-  await openEmployeeFile(page, plant);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
 
   await expect(getLinesInUse(page).getByRole('button')).toHaveText([/Hard hat.*Not returned/]);
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { technicianLogin } from '../../dev/seed/testLogins';
 import { getButton, getField, getText, openPpeFile, signInToUnit } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { getHistoryEntry, waitForButton } from '../support/ppeFile';
 
 const TIMELINE_URL = /\/timeline/;
 
@@ -12,16 +13,9 @@ async function openSeededFile(page: Page, employeeName: string): Promise<void> {
   await expect(page.getByTestId('lines-in-use')).toBeVisible();
 }
 
-const getHistoryEntry = (page: Page, text: string | RegExp = '') =>
-  page.getByTestId('history-entry').filter({ hasText: text }).first();
-
-/** Resolves when the element has stopped moving, which ends a screen or sheet transition. */
-const waitForButton = (page: Page, name: string) =>
-  getButton(page, name).last().tap({ trial: true });
-
 test('file, line sheet, history and return', async ({ page, saveScreenshot }) => {
   await openSeededFile(page, 'João Pereira');
-  await expect(getHistoryEntry(page)).toBeVisible();
+  await expect(getHistoryEntry(page).first()).toBeVisible();
   await waitForButton(page, 'Deliver');
   await saveScreenshot('ppe-file');
   await getHistoryEntry(page, 'Delivered 3 items').scrollIntoViewIfNeeded();
@@ -70,7 +64,7 @@ test('voided delivery', async ({ page, saveScreenshot }) => {
 
 test('terminated employee', async ({ page, saveScreenshot }) => {
   await openSeededFile(page, 'Otávio Melo');
-  await expect(getHistoryEntry(page)).toBeAttached();
+  await expect(getHistoryEntry(page).first()).toBeAttached();
   await waitForButton(page, 'Return');
   await saveScreenshot('ppe-file-terminated');
 });
@@ -113,7 +107,7 @@ for (const { name, employeeName, options } of VARIANTS) {
     test.use(options);
     test('file', async ({ page, saveScreenshot }) => {
       await openSeededFile(page, employeeName);
-      await expect(getHistoryEntry(page)).toBeAttached();
+      await expect(getHistoryEntry(page).first()).toBeAttached();
       await page.getByTestId('ppe-file').getByRole('button').first().tap({ trial: true });
       await saveScreenshot(`ppe-file-${name}`);
     });

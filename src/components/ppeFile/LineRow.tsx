@@ -33,7 +33,11 @@ export function LineRow({ line, dueContext, isNotReturned = false, onPress }: Li
     return (
       <ListRow
         {...rowProps}
-        subtitle={joinDetails(certificate, t('line.since', { date }))}
+        subtitle={
+          isNotReturned
+            ? t('line.deliveredOn', { date })
+            : joinDetails(certificate, t('line.since', { date }))
+        }
         leading={
           <CategoryTile category={line.category} dueStatus={isNotReturned ? 'overdue' : 'none'} />
         }

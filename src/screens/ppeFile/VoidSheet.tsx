@@ -7,6 +7,7 @@ import { FormTextField, getErrorMessage } from '../../components/form';
 import { Banner, Button, Sheet, showToast, Text } from '../../components/ui';
 import type { VoidInput } from '../../domain/types';
 import { selectIsOffline, useAppSelector } from '../../store';
+import { isOfflineError } from '../../store/api';
 
 const MAX_REASON_LENGTH = 2000;
 
@@ -38,7 +39,10 @@ export function VoidSheet({ recordKind, onVoid, onClose }: VoidSheetProps) {
     try {
       await onVoid(voidInput);
     } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
+      // A connection failure sets `isOffline`, whose banner also clears on reconnection.
+      if (!isOfflineError(error)) {
+        setError('root', { message: getErrorMessage(error) });
+      }
       return;
     }
     showToast({ tone: 'success', message: t(`void.${recordKind}.done`) });

@@ -25,6 +25,7 @@ export const ppeFile = {
     replaceBy: 'Replace by {{date}}',
     productExpiry: 'Product expires {{date}}',
     remaining: '{{remainingQuantity, number}} of {{quantity, number}} in use',
+    deliveredOn: 'Delivered {{date}}',
     returnedOn: 'Returned {{date}}',
     replacedOn: 'Replaced {{date}}',
     replaces: 'Replaces {{item}}',

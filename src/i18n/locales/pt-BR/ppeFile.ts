@@ -27,6 +27,7 @@ export const ppeFile: typeof english = {
     replaceBy: 'Trocar até {{date}}',
     productExpiry: 'Validade do produto: {{date}}',
     remaining: '{{remainingQuantity, number}} de {{quantity, number}} em uso',
+    deliveredOn: 'Entregue em {{date}}',
     returnedOn: 'Devolvido em {{date}}',
     replacedOn: 'Trocado em {{date}}',
     replaces: 'Substitui {{item}}',
