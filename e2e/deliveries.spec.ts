@@ -141,6 +141,18 @@ for (const quantity of ['0', '100']) {
   });
 }
 
+test('refuses a delivery whose only item was removed', async ({ page, plant }) => {
+  await plant.addEmployee(EMPLOYEE_NAME);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
+  await startDelivery(page, ['Hard hat']);
+
+  await getButton(page, /^Hard hat/).tap();
+  await getButton(page, 'Remove from delivery').tap();
+  await getButton(page, 'Continue to signature').tap();
+
+  await expect(page.getByRole('alert')).toContainText('Add at least one item');
+});
+
 test('refuses a blank signature at the pad', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await signInToPpeFile(page, plant, EMPLOYEE_NAME);

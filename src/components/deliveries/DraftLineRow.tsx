@@ -49,11 +49,12 @@ export function DraftLineRow(props: DraftLineRowProps) {
     line.size !== null && t('line.size', { size: line.size }),
     lot && t('line.lot', { lot }),
   );
+  // No-break spaces move the phrase to the next line whole.
   const dueText =
     dueDate &&
     t(needsSize || attributes ? 'line.dueInline' : 'line.due', {
       date: formatShortDate(dueDate, today),
-    });
+    }).replace(/ /g, '\u00a0');
   const details = joinDetails(attributes, dueText);
   const error = errors?.ppeItemId?.message ?? errors?.quantity?.message;
   const isCertificateExpired = item !== undefined && hasExpiredCertificate(line, item, date);

@@ -13,6 +13,7 @@ import {
   useAppSelector,
 } from '../../store';
 import { spacing } from '../../styles';
+import { joinDetails } from '../../utils/joinDetails';
 import { ConfirmMethodField } from '../deliveries/ConfirmMethodField';
 import { DraftLineRow } from '../deliveries/DraftLineRow';
 import { DraftLineSheet } from '../deliveries/DraftLineSheet';
@@ -73,6 +74,7 @@ export function ReplaceSheet({ file, lines: replacedLines, onClose }: ReplaceShe
       <Sheet
         visible={isFocused}
         title={t('replacement.title', { count: lines.length, item: replacedLines[0]?.itemName })}
+        subtitle={joinDetails(employee.name, employee.registrationNo)}
         onClose={onClose}
         footer={<Button {...submitButtonProps} disabled={employee.status === 'terminated'} />}
       >

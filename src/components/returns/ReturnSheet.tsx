@@ -13,6 +13,7 @@ import {
 import type { LineInUse, PpeFile } from '../../domain/types';
 import { useClock } from '../../hooks/useClock';
 import { enqueueReturns, selectDueContext, useAppDispatch, useAppSelector } from '../../store';
+import { joinDetails } from '../../utils/joinDetails';
 import { createClosingSchema } from '../deliveries/deliverySchema';
 import { FormDateField, showErrorToast } from '../form';
 import { Button, Sheet, showToast } from '../ui';
@@ -70,6 +71,7 @@ export function ReturnSheet({ file: { employee }, lines, onClose }: ReturnSheetP
     <Sheet
       visible
       title={t('return.title', { count: lines.length, item: lines[0]?.itemName })}
+      subtitle={joinDetails(employee.name, employee.registrationNo)}
       onClose={onClose}
       footer={
         <Button label={t('return.save', { count: lines.length })} onPress={() => saveReturns()} />

@@ -27,6 +27,7 @@ interface SheetProps {
   /** Called when the user dismisses the sheet. It must set `visible` to false. */
   onClose: () => void;
   title: string;
+  subtitle?: string;
   /** Pinned under the scrollable content. */
   footer?: ReactNode;
   testID?: string;
@@ -45,7 +46,14 @@ export function Sheet({ visible, ...props }: SheetProps) {
   return visible ? <PresentedSheet {...props} /> : null;
 }
 
-function PresentedSheet({ onClose, title, footer, testID, children }: Omit<SheetProps, 'visible'>) {
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  footer,
+  testID,
+  children,
+}: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -100,9 +108,16 @@ function PresentedSheet({ onClose, title, footer, testID, children }: Omit<Sheet
             testID={testID}
             style={contentStyle}
           >
-            <Text role="heading" variant="sheetTitle" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
+            <View style={styles.title}>
+              <Text role="heading" variant="sheetTitle" numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { showErrorToast } from '../../components/form';
 import { Button, Card, Screen, SignaturePad, Text } from '../../components/ui';
@@ -39,6 +40,7 @@ export function SignatureForm(props: SignatureFormProps) {
   const { formatTimestamp } = useFormatters();
   const clock = useClock();
   const timeZone = useAppSelector(selectTimeZone);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const canvas = useRef<View>(null);
   const [hasSignature, setHasSignature] = useState(false);
   const [signedAt, setSignedAt] = useState(clock.getCurrentTimestamp);
@@ -53,6 +55,8 @@ export function SignatureForm(props: SignatureFormProps) {
   async function confirmSignature() {
     if (!hasSignature || canvas.current === null) {
       setError(t('errors.blankSignature'));
+      // A long list pushes the pad out of view. The message is laid out by the next frame.
+      requestAnimationFrame(() => scrollView.current?.scrollToEnd());
       return;
     }
     let fileName: string | undefined;
@@ -71,6 +75,7 @@ export function SignatureForm(props: SignatureFormProps) {
   return (
     <Screen
       header={header}
+      scrollRef={scrollView}
       footer={<Button icon="check" label={t('signature.confirm')} onPress={confirmSignature} />}
     >
       <Text role="heading" variant="subtitle">
@@ -79,7 +84,9 @@ export function SignatureForm(props: SignatureFormProps) {
       <Card>
         {lines.map(({ id, quantity, itemName, size, certificateNo }) => (
           <View key={id} accessible style={styles.line}>
-            <Text variant="bodyStrong">{quantity} ×</Text>
+            <Text variant="bodyStrong" style={styles.quantity}>
+              {quantity} ×
+            </Text>
             <Text style={styles.itemName}>
               {size ? t('signature.itemWithSize', { item: itemName, size }) : itemName}
             </Text>
@@ -106,6 +113,7 @@ export function SignatureForm(props: SignatureFormProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  quantity: { fontVariant: ['tabular-nums'] },
   itemName: { flex: 1 },
   certificate: { maxWidth: '40%' },
 });

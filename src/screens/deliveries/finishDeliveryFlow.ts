@@ -1,10 +1,6 @@
 import type { StaffScreenProps, StaffStackParams } from '../../navigation/types';
 
-const FLOW_ROUTE_NAMES: (keyof StaffStackParams)[] = [
-  'EmployeePicker',
-  'DeliveryForm',
-  'Signature',
-];
+const FLOW_ROUTE_NAMES: (keyof StaffStackParams)[] = ['DeliveryForm', 'Signature'];
 
 type FlowNavigation = Pick<
   StaffScreenProps<'Signature'>['navigation'],
