@@ -52,7 +52,7 @@ export const ppeFile = {
     title: 'History',
     emptyTitle: 'No history yet',
     emptyMessage: 'Deliveries, returns and status changes appear here.',
-    offline: 'Connect to see the rest of the history.',
+    offline: 'Connect to see the full history.',
     error: 'The history could not be loaded.',
     delivered: 'Delivered {{item}}',
     replaced: 'Replaced {{item}}',

@@ -54,7 +54,7 @@ export const ppeFile: typeof english = {
     title: 'Histórico',
     emptyTitle: 'Ainda sem histórico',
     emptyMessage: 'Entregas, devoluções e mudanças de situação aparecem aqui.',
-    offline: 'Conecte-se para ver o restante do histórico.',
+    offline: 'Conecte-se para ver todo o histórico.',
     error: 'Não foi possível carregar o histórico.',
     delivered: 'Entrega de {{item}}',
     replaced: 'Troca de {{item}}',
