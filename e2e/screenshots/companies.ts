@@ -54,13 +54,15 @@ test('archived company', async ({ page, plant, saveScreenshot }) => {
   await saveScreenshot('companies-archived');
 });
 
-test('loading and error', async ({ page, saveScreenshot }) => {
-  const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
-  await page.route(/\/companies\?limit/, route => failure.then(() => route.abort()));
-  await signIn(page, adminLogin);
+test('loading and error', async ({ page, plant, saveScreenshot }) => {
+  const companiesUrl = /\/companies\?limit/;
+  // A handler that never responds keeps the request pending.
+  await page.route(companiesUrl, () => {});
+  await signIn(page, plant.admin);
   await expect(getText(page, 'Hello, Carla')).toBeVisible();
   await saveScreenshot('companies-loading');
-  failRequests();
+  await page.route(companiesUrl, route => route.abort());
+  await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await saveScreenshot('companies-error');
 });

@@ -44,6 +44,7 @@ export function FormDaysField<Values extends FieldValues, Output>({
         suffix={t('days.suffix')}
       />
       <ChipGroup
+        layout="scroll"
         accessibilityLabel={t('days.presets', { label: props.label })}
         options={presets.map(count => ({
           value: String(count),

@@ -26,8 +26,8 @@ export const catalog = {
     none: 'No certificate',
     expired: 'Certificate expired',
     expiresIn_zero: 'Certificate expires today',
-    expiresIn_one: 'Expires in {{count, number}} day',
-    expiresIn_other: 'Expires in {{count, number}} days',
+    expiresIn_one: 'Certificate expires in {{count, number}} day',
+    expiresIn_other: 'Certificate expires in {{count, number}} days',
   },
   fields: {
     name: 'Item name',
