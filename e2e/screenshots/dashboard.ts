@@ -58,14 +58,14 @@ test('empty', async ({ page, plant, saveScreenshot }) => {
 });
 
 test('loading', async ({ page, saveScreenshot }) => {
-  await page.route('**/snapshot*', () => {});
+  await page.route('**/companies/*/snapshot*', () => {});
   await signInToUnit(page, adminLogin);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await saveScreenshot('dashboard-loading');
 });
 
 test('error', async ({ page, saveScreenshot }) => {
-  await page.route('**/snapshot*', route => route.abort());
+  await page.route('**/companies/*/snapshot*', route => route.abort());
   await signInToUnit(page, adminLogin);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await saveScreenshot('dashboard-error');

@@ -34,7 +34,7 @@ test('empty', async ({ page, plant, saveScreenshot }) => {
 });
 
 test('loading', async ({ page, saveScreenshot }) => {
-  await page.route('**/snapshot*', () => {});
+  await page.route('**/companies/*/snapshot*', () => {});
   await signInToUnit(page, adminLogin);
   await openTab(page, 'Employees');
   await expect(page.getByRole('heading', { name: 'Employees' })).toBeVisible();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AlertEmployee, CalendarDate, LineInUse } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectIsCompanyArchived, useAppSelector } from '../../store';
+import { useIsCompactLayout } from '../../styles';
 import { CategoryTile } from '../ppe/CategoryTile';
 import type { useLineActions } from '../returns/useLineActions';
 import { IconButton, ListRow, Text } from '../ui';
@@ -21,6 +22,7 @@ export function DueLineRow({ employee, line, dueDate, actions }: DueLineRowProps
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const { formatInlineDuePhrase } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const isArchived = useAppSelector(selectIsCompanyArchived);
   const { daysLeft, status, tone } = useDueDate(dueDate);
   const isTerminated = employee.status === 'terminated';
@@ -36,7 +38,8 @@ export function DueLineRow({ employee, line, dueDate, actions }: DueLineRowProps
       title={employee.name}
       subtitle={
         <>
-          {`${line.itemName} · `}
+          {line.itemName}
+          {isCompact ? '\n' : ' · '}
           <Text variant="secondary" weight="medium" color={isTerminated ? 'danger' : tone}>
             {isTerminated ? t('notReturned') : formatInlineDuePhrase(daysLeft)}
           </Text>

@@ -62,7 +62,9 @@ export function AlertsScreen() {
       return <ListSkeleton />;
     }
     if (groups.hasError) {
-      return <ErrorState title={t('loadFailed')} onRetry={onRefresh} />;
+      return (
+        <ErrorState title={t('loadFailed')} message={t('loadFailedMessage')} onRetry={onRefresh} />
+      );
     }
     return (
       <EmptyState

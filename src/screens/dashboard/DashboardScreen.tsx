@@ -14,7 +14,7 @@ import { DashboardSkeleton } from './DashboardSkeleton';
 import { NeedsAttention } from './NeedsAttention';
 
 export function DashboardScreen({ navigation }: StaffTabProps<'Home'>) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'employees']);
   const { onRefresh } = useRefresh();
   const isArchived = useAppSelector(selectIsCompanyArchived);
   const isCompact = useIsCompactLayout();
@@ -44,6 +44,7 @@ export function DashboardScreen({ navigation }: StaffTabProps<'Home'>) {
               variant="secondary"
               icon="account-plus-outline"
               label={t('addEmployee')}
+              accessibilityLabel={t('employees:addEmployee')}
               onPress={() => navigation.navigate('EmployeeForm')}
               style={!isCompact && styles.rowAction}
             />

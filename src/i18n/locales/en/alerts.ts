@@ -11,6 +11,7 @@ export const alerts = {
   replace: 'Replace {{itemName}} for {{employeeName}}',
   return: 'Return {{itemName}} from {{employeeName}}',
   loadFailed: 'The alerts could not be loaded',
+  loadFailedMessage: 'Check your connection and try again.',
   incomplete: 'Some alerts may be missing',
   empty: {
     title: 'No alerts',

@@ -14,7 +14,7 @@ export const dashboard = {
     title: 'Needs attention',
     quote: '“{{note}}”',
     emptyTitle: 'Nothing needs attention',
-    emptyMessage: 'No overdue PPE and no disputed deliveries.',
+    emptyMessage: 'Nothing is overdue or disputed.',
   },
   dueLines: {
     dueWithin30Days: {

@@ -13,6 +13,7 @@ export const alerts: typeof english = {
   replace: 'Trocar {{itemName}} de {{employeeName}}',
   return: 'Devolver {{itemName}} de {{employeeName}}',
   loadFailed: 'Não foi possível carregar os alertas',
+  loadFailedMessage: 'Confira sua conexão e tente de novo.',
   incomplete: 'Alguns alertas podem estar faltando',
   empty: {
     title: 'Nenhum alerta',

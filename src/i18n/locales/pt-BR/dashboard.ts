@@ -11,12 +11,12 @@ export const dashboard: typeof english = {
     overdue: 'Vencidos',
   },
   deliver: 'Entregar EPI',
-  addEmployee: 'Novo funcionário',
+  addEmployee: 'Funcionário',
   attention: {
     title: 'Precisa de atenção',
     quote: '“{{note}}”',
     emptyTitle: 'Nada precisa de atenção',
-    emptyMessage: 'Nenhum EPI vencido e nenhuma entrega contestada.',
+    emptyMessage: 'Nada vencido nem contestado.',
   },
   dueLines: {
     dueWithin30Days: {
