@@ -212,6 +212,22 @@ test('saves an online request from the dashboard as pending and ends on the PPE 
   await expect(getButton(page, 'Deliver PPE')).toBeVisible();
 });
 
+test('queues a signed delivery offline and sends it after reconnecting', async ({
+  page,
+  plant,
+}) => {
+  const file = await plant.addEmployee(EMPLOYEE_NAME);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
+  await page.context().setOffline(true);
+  await startDelivery(page, ['Hard hat']);
+
+  await signDelivery(page);
+  await expect(getButton(page, /Delivered Hard hat.*Queued/)).toBeVisible();
+  await page.context().setOffline(false);
+
+  expect(await waitForDeliveries(plant, file, 1)).toMatchObject([{ confirmState: 'confirmed' }]);
+});
+
 test('replaces the due line of the same item by default', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-35, ['nitrileGloves']);

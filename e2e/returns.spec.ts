@@ -61,6 +61,26 @@ test('returns several lines, each with its own reason and condition', async ({ p
   );
 });
 
+test('returns all that a terminated employee owes, with the reason Termination', async ({
+  page,
+  plant,
+}) => {
+  const file = await plant.addEmployee(EMPLOYEE_NAME);
+  await file.deliverItems(-5, ['hardHat', 'boots', 'earPlugs']);
+  await file.changeStatus(-1, 'terminated', 'Resigned');
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
+
+  await getButton(page, 'Return').tap();
+  await getButton(page, 'Select all').tap();
+  await getButton(page, 'Continue with 2 items').tap();
+  await getButton(page, 'Save 2 returns').tap();
+
+  expect(await waitForReturns(plant, file, 2)).toMatchObject([
+    { reason: 'termination' },
+    { reason: 'termination' },
+  ]);
+});
+
 test('replaces several lines in one delivery', async ({ page, plant }) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-35, ['hardHat', 'nitrileGloves']);

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LineInUse } from '../../domain/types';
-import { selectPpeFile, useAppSelector, useAppStore } from '../../store';
+import type { DueContext } from '../../domain/dueState';
+import { getOutstandingLines } from '../../domain/employeeSummary';
+import type { LineInUse, PpeFile } from '../../domain/types';
+import { selectDueContext, selectPpeFile, useAppSelector, useAppStore } from '../../store';
 import { showToast } from '../ui';
 import { LinePickerSheet } from './LinePickerSheet';
 import { ReplaceSheet } from './ReplaceSheet';
@@ -17,8 +19,15 @@ export interface LineActionTarget {
 interface LineAction {
   kind: 'replacement' | 'return';
   employeeId: string;
-  /** Null until the user has picked them. */
-  lines: LineInUse[] | null;
+  lines: LineInUse[];
+  /** True while `lines` are the candidates from which the user picks. */
+  isPicking: boolean;
+}
+
+function findTargetLines(file: PpeFile, lineId: string | undefined, context: DueContext) {
+  return lineId === undefined
+    ? getOutstandingLines(file, context)
+    : file.linesInUse.filter(line => line.id === lineId);
 }
 
 /** Opens the Replace and Return sheets. Render `lineActionSheets` once in the calling screen. */
@@ -30,14 +39,15 @@ export function useLineActions() {
 
   const openAction = useCallback(
     (kind: LineAction['kind'], { employeeId, lineId }: LineActionTarget) => {
-      const { employee, linesInUse = [] } = selectPpeFile(store.getState(), employeeId) ?? {};
-      const lines = linesInUse.filter(line => lineId === undefined || line.id === lineId);
-      if (kind === 'replacement' && employee?.status === 'terminated') {
+      const state = store.getState();
+      const targetFile = selectPpeFile(state, employeeId);
+      const lines = targetFile ? findTargetLines(targetFile, lineId, selectDueContext(state)) : [];
+      if (kind === 'replacement' && targetFile?.employee.status === 'terminated') {
         showToast({ tone: 'danger', message: t('deliveries:terminated.title') });
       } else if (lines.length === 0) {
         showToast({ tone: 'info', message: t(lineId ? 'lineClosed' : 'nothingInUse') });
       } else {
-        setAction({ kind, employeeId, lines: lines.length === 1 ? lines : null });
+        setAction({ kind, employeeId, lines, isPicking: lines.length > 1 });
       }
     },
     [store, t],
@@ -56,12 +66,12 @@ export function useLineActions() {
     if (!action || !file) {
       return null;
     }
-    if (action.lines === null) {
+    if (action.isPicking) {
       return (
         <LinePickerSheet
           title={t(`picker.${action.kind}`)}
-          lines={file.linesInUse}
-          onSelect={lines => setAction({ ...action, lines })}
+          lines={action.lines}
+          onSelect={lines => setAction({ ...action, lines, isPicking: false })}
           onClose={closeAction}
         />
       );
