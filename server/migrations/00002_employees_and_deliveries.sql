@@ -37,6 +37,8 @@ CREATE TABLE status_changes (
   from_status ENUM('active', 'on_leave', 'terminated') NOT NULL,
   to_status ENUM('active', 'on_leave', 'terminated') NOT NULL,
   effective_date DATE NOT NULL,
+  -- The instant of effective_date that is closest to recorded_at. It orders the timeline.
+  timeline_at DATETIME(3) NOT NULL,
   reason VARCHAR(2000) NOT NULL,
   state ENUM('scheduled', 'applied', 'cancelled', 'voided') NOT NULL,
   -- The audit sequence that recorded the change. It orders changes with equal dates.
@@ -47,7 +49,7 @@ CREATE TABLE status_changes (
   voided_by_user_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NULL,
   void_reason VARCHAR(2000) NULL,
   PRIMARY KEY (company_id, id),
-  KEY status_changes_timeline (company_id, employee_id, recorded_at, id),
+  KEY status_changes_timeline (company_id, employee_id, timeline_at, id),
   KEY status_changes_schedule (company_id, state, effective_date),
   CONSTRAINT status_changes_employee_fk FOREIGN KEY (company_id, employee_id) REFERENCES employees (company_id, id),
   CONSTRAINT status_changes_by_user_fk FOREIGN KEY (by_user_id) REFERENCES users (id),

@@ -39,6 +39,17 @@ func (d Date) GetStartTime(location *time.Location) time.Time {
 	return time.Date(d.year, d.month, d.day, 0, 0, 0, 0, location)
 }
 
+// GetClosestTime returns the millisecond of the date in location that is closest to instant, in UTC.
+func (d Date) GetClosestTime(instant time.Time, location *time.Location) time.Time {
+	if startTime := d.GetStartTime(location); instant.Before(startTime) {
+		return startTime.UTC()
+	}
+	if endTime := d.AddDays(1).GetStartTime(location).Add(-time.Millisecond); instant.After(endTime) {
+		return endTime.UTC()
+	}
+	return instant.UTC()
+}
+
 // AddDays returns the date dayCount days later, or earlier when dayCount is negative.
 func (d Date) AddDays(dayCount int) Date {
 	return DateOf(d.GetStartTime(time.UTC).AddDate(0, 0, dayCount))

@@ -30,7 +30,8 @@ func (s *Service) CreateStatusChange(
 		change := model.StatusChange{
 			CompanyID: actor.CompanyID, ID: model.NewID(), EmployeeID: employeeID,
 			FromStatus: history.employee.Status, ToStatus: input.To, EffectiveDate: input.EffectiveDate,
-			Reason: reason, State: apitypes.StatusChangeStateApplied, ChangeSequence: tx.Sequence,
+			TimelineAt: input.EffectiveDate.GetClosestTime(tx.Now, tx.Company.GetLocation()),
+			Reason:     reason, State: apitypes.StatusChangeStateApplied, ChangeSequence: tx.Sequence,
 			Authorship: model.Authorship{ByUserID: actor.UserID, RecordedAt: tx.Now},
 		}
 		if change.EffectiveDate.After(tx.Company.GetToday(tx.Now)) {

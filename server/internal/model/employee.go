@@ -67,6 +67,7 @@ type StatusChange struct {
 	FromStatus    apitypes.EmployeeStatus
 	ToStatus      apitypes.EmployeeStatus
 	EffectiveDate civil.Date
+	TimelineAt    time.Time
 	Reason        string
 	State         apitypes.StatusChangeState
 	// ChangeSequence is the audit sequence of the transaction that recorded the change.

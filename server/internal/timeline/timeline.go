@@ -83,7 +83,7 @@ func (q pageQuery) findCandidates() (rows candidates, err error) {
 	err = errors.Join(
 		q.orderBy("delivered_at").Find(&rows.deliveries).Error,
 		q.orderBy("returned_at").Where("replacement_delivery_id IS NULL").Find(&rows.returns).Error,
-		q.orderBy("recorded_at").Find(&rows.statusChanges).Error,
+		q.orderBy("timeline_at").Find(&rows.statusChanges).Error,
 		q.orderBy("recorded_at").Find(&rows.assignmentChanges).Error,
 	)
 	if err != nil {
@@ -136,7 +136,7 @@ func (c candidates) toEntries(db *gorm.DB, actor model.Actor) ([]apitypes.Timeli
 	}
 	for _, row := range c.statusChanges {
 		entries = append(entries, apitypes.TimelineEntry{
-			ID: row.ID, At: row.RecordedAt, Kind: apitypes.TimelineEntryKindStatusChange, StatusChange: new(row.ToAPI(names)),
+			ID: row.ID, At: row.TimelineAt, Kind: apitypes.TimelineEntryKindStatusChange, StatusChange: new(row.ToAPI(names)),
 		})
 	}
 	for _, row := range c.assignmentChanges {

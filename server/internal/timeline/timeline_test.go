@@ -42,6 +42,20 @@ func TestListEntries_PagesThroughAllKindsNewestFirst(t *testing.T) {
 	assert.Equal(t, []apitypes.TimelineEntryKind{"delivery", "assignment_change", "status_change", "return", "delivery"}, kinds)
 }
 
+func TestListEntries_OrdersBackdatedStatusChangeByEffectiveDate(t *testing.T) {
+	server := apitest.NewServer(t)
+	company := server.CreateCompany()
+	employee := company.CreateEmployee("Maria")
+	company.CreateDelivery(employee.ID, apitest.NewLineInput(company.CreateItem().ID))
+	server.AdvanceTime(time.Hour)
+	company.CreateStatusChange(employee.ID, "on_leave", "2027-02-20")
+
+	entries := company.ListTimelineEntries(employee.ID)
+
+	assert.Equal(t, apitypes.TimelineEntryKindDelivery, entries[0].Kind)
+	assert.Equal(t, time.Date(2027, time.February, 21, 2, 59, 59, 999_000_000, time.UTC), entries[1].At)
+}
+
 func TestListEntries_AllowsEmployeeOnlyTheirOwn(t *testing.T) {
 	company := apitest.NewServer(t).CreateCompany()
 	ownID, otherID := company.CreateEmployee("Eva").ID, company.CreateEmployee("Maria").ID
