@@ -176,6 +176,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/CompanyInput' }
       responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Company' }
         '201':
           description: Created.
           content:
@@ -491,6 +496,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/PpeItemInput' }
       responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PpeItem' }
         '201':
           description: Created.
           content:
@@ -910,6 +920,7 @@ components:
         locale: { $ref: '#/components/schemas/Locale' }
         unitNames:
           { type: array, items: { $ref: '#/components/schemas/Name' }, minItems: 1, maxItems: 200 }
+        id: { allOf: [{ $ref: '#/components/schemas/Id' }], description: 'Makes the request idempotent.' }
     CompanyPatch:
       type: object
       additionalProperties: false
@@ -1253,6 +1264,7 @@ components:
         sizes: { type: array, items: { $ref: '#/components/schemas/Size' }, maxItems: 50 }
         disposable: { type: boolean }
         archived: { type: boolean }
+        id: { allOf: [{ $ref: '#/components/schemas/Id' }], description: 'On creation, makes the request idempotent. Ignored on update.' }
     Size: { type: string, minLength: 1, maxLength: 20 }
     ReplacedLineInput:
       type: object
@@ -1561,3 +1573,4 @@ components:
       properties:
         replacementDue: { $ref: '#/components/schemas/UrgencyCounts' }
         certificateExpiry: { $ref: '#/components/schemas/UrgencyCounts' }
+

@@ -64,6 +64,7 @@ CREATE TABLE companies (
   alert_lead_days INT NOT NULL,
   acknowledgement_version INT NOT NULL,
   archived BOOLEAN NOT NULL,
+  request_hash CHAR(64) CHARACTER SET ascii COLLATE ascii_bin NULL,
   created_at DATETIME(3) NOT NULL,
   PRIMARY KEY (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

@@ -92,6 +92,7 @@ CREATE TABLE ppe_items (
   sizes TEXT NOT NULL,
   disposable BOOLEAN NOT NULL,
   archived_at DATETIME(3) NULL,
+  request_hash CHAR(64) CHARACTER SET ascii COLLATE ascii_bin NULL,
   created_at DATETIME(3) NOT NULL,
   PRIMARY KEY (company_id, id),
   KEY ppe_items_name (company_id, name, id),

@@ -2,6 +2,7 @@
 package catalog
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -51,14 +52,29 @@ func LoadAllItems(db *gorm.DB, companyID string) ([]apitypes.PpeItem, error) {
 	return findItems(db.Order("name, id"), companyID)
 }
 
-// CreateItem adds an item. Admin only.
-func (s *Service) CreateItem(ctx context.Context, actor model.Actor, input apitypes.PpeItemInput) (apitypes.PpeItem, error) {
+// CreateItem adds an item. isCreated is false when the same request already stored input.ID; any
+// other request with that id is a 409 error. Admin only.
+func (s *Service) CreateItem(
+	ctx context.Context, actor model.Actor, input apitypes.PpeItemInput,
+) (result apitypes.PpeItem, isCreated bool, err error) {
 	if err := actor.RequireAdmin(); err != nil {
-		return apitypes.PpeItem{}, err
+		return result, false, err
 	}
-	var item model.PpeItem
-	err := auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, actor, func(tx *auditlog.Transaction) error {
-		item = model.PpeItem{CompanyID: actor.CompanyID, ID: model.NewID(), CreatedAt: tx.Now}
+	requestHash, err := model.HashRequest(input)
+	if err != nil {
+		return result, false, err
+	}
+	item := model.PpeItem{CompanyID: actor.CompanyID, ID: *cmp.Or(input.ID, new(model.NewID())), RequestHash: &requestHash}
+	err = auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, actor, func(tx *auditlog.Transaction) error {
+		stored, err := database.FindCompanyRows[model.PpeItem](tx.DB, actor.CompanyID, []string{item.ID})
+		if err != nil {
+			return err
+		}
+		if len(stored) > 0 {
+			item = stored[0]
+			return model.CheckRequestHash(item.RequestHash, requestHash)
+		}
+		isCreated, item.CreatedAt = true, tx.Now
 		if err := applyInput(&item, input, tx.Now); err != nil {
 			return err
 		}
@@ -68,7 +84,7 @@ func (s *Service) CreateItem(ctx context.Context, actor model.Actor, input apity
 		recordChange(tx, "create", item.ID, item.ToAPI())
 		return nil
 	})
-	return item.ToAPI(), err
+	return item.ToAPI(), isCreated, err
 }
 
 // UpdateItem replaces the fields of an item and recomputes its alerts. Lines keep the item data

@@ -73,3 +73,13 @@ func TestListItems_PagesByName(t *testing.T) {
 	assert.Equal(t, []apitypes.PpeItem{boots}, firstPage.Items)
 	assert.Equal(t, apitypes.PpeItemList{Items: []apitypes.PpeItem{helmet}}, listItems(company, "limit=1&cursor="+*firstPage.NextCursor))
 }
+
+func TestCreateItem_StoresRepeatedRequestOnce(t *testing.T) {
+	company := apitest.NewServer(t).CreateCompany()
+	input := apitest.NewItemInput(apitest.Object{"id": "0b6f1c1e-6a43-4f0a-9d55-3c1f6f2a7e10"})
+	created := apitest.Decode[apitypes.PpeItem](company.Admin.Post(company.Path+"/ppe-items", input), http.StatusCreated)
+
+	repeated := apitest.Decode[apitypes.PpeItem](company.Admin.Post(company.Path+"/ppe-items", input), http.StatusOK)
+
+	assert.Equal(t, created, repeated)
+}

@@ -117,3 +117,23 @@ func TestUpdateCompany_ArchivedCompanyIsReadOnlyUntilRestored(t *testing.T) {
 	company.Admin.Patch(company.Path, apitest.Object{"archived": false}).RequireStatus(http.StatusOK)
 	company.Admin.Post(company.Path+"/units", unit).RequireStatus(http.StatusCreated)
 }
+
+func TestCreateCompany_StoresRepeatedRequestOnce(t *testing.T) {
+	user := apitest.NewServer(t).CreateUser()
+	input := apitest.NewCompanyInput()
+	input.ID = new(model.NewID())
+	created := apitest.Decode[apitypes.Company](user.Post("/companies", input), http.StatusCreated)
+
+	repeated := apitest.Decode[apitypes.Company](user.Post("/companies", input), http.StatusOK)
+
+	assert.Equal(t, created, repeated)
+}
+
+func TestCreateCompany_RejectsIDOfAnotherUser(t *testing.T) {
+	server := apitest.NewServer(t)
+	input := apitest.NewCompanyInput()
+	input.ID = new(model.NewID())
+	server.CreateUser().Post("/companies", input).RequireStatus(http.StatusCreated)
+
+	server.CreateUser().Post("/companies", input).RequireError(http.StatusConflict, "id_conflict")
+}

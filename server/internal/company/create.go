@@ -1,6 +1,7 @@
 package company
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -12,6 +13,7 @@ import (
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/apperror"
 	"gearproof/server/internal/auditlog"
+	"gearproof/server/internal/database"
 	"gearproof/server/internal/i18n"
 	"gearproof/server/internal/model"
 )
@@ -19,8 +21,39 @@ import (
 const defaultAlertLeadDays = 30
 
 // CreateCompany creates a company with its units and default acknowledgement, and makes the actor
-// its admin. It returns a 403 error for an invited user who is no admin.
-func (s Service) CreateCompany(ctx context.Context, actor model.Actor, input apitypes.CompanyInput) (apitypes.Company, error) {
+// its admin. It returns a 403 error for an invited user who is no admin. isCreated is false when
+// the same request of the same user already stored input.ID; any other request with that id is a
+// 409 error.
+func (s Service) CreateCompany(
+	ctx context.Context, actor model.Actor, input apitypes.CompanyInput,
+) (result apitypes.Company, isCreated bool, err error) {
+	requestHash, err := model.HashRequest(input, actor.UserID)
+	if err != nil {
+		return result, false, err
+	}
+	companyID := *cmp.Or(input.ID, new(model.NewID()))
+	result, err = s.insertCompany(ctx, actor, companyID, requestHash, input)
+	if !database.IsDuplicateKey(err) {
+		return result, true, err
+	}
+	// The membership join keeps a user who has since been removed from reading the company.
+	var stored model.Company
+	err = s.DB.WithContext(ctx).Joins("JOIN memberships ON memberships.company_id = companies.id").
+		Where("companies.id = ? AND memberships.user_id = ? AND memberships.role = ?", companyID, actor.UserID, apitypes.RoleAdmin).
+		Find(&stored).Error
+	if err != nil {
+		return result, false, fmt.Errorf("read company %s: %w", companyID, err)
+	}
+	if err := model.CheckRequestHash(stored.RequestHash, requestHash); err != nil {
+		return result, false, err
+	}
+	units, err := listUnits(ctx, s.DB, []string{companyID})
+	return stored.ToAPI(units[companyID], apitypes.RoleAdmin, nil), false, err
+}
+
+func (s Service) insertCompany(
+	ctx context.Context, actor model.Actor, companyID, requestHash string, input apitypes.CompanyInput,
+) (apitypes.Company, error) {
 	permittedUserCount, err := gorm.G[model.User](s.DB).Where("id = ?", actor.UserID).Where(model.CanCreateCompanySQL).Count(ctx, "*")
 	if err != nil {
 		return apitypes.Company{}, fmt.Errorf("check permission to create a company: %w", err)
@@ -29,7 +62,7 @@ func (s Service) CreateCompany(ctx context.Context, actor model.Actor, input api
 		return apitypes.Company{}, apperror.Forbidden()
 	}
 	company, err := normalizeCompany(model.Company{
-		ID: model.NewID(), Name: input.Name, TaxID: input.TaxID, TimeZone: input.TimeZone, Country: input.Country,
+		ID: companyID, RequestHash: &requestHash, Name: input.Name, TaxID: input.TaxID, TimeZone: input.TimeZone, Country: input.Country,
 		Locale: input.Locale, AlertLeadDays: defaultAlertLeadDays, AcknowledgementVersion: 1, CreatedAt: s.Clock.Now(),
 	})
 	if err != nil {

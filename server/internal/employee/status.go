@@ -123,7 +123,8 @@ func cancelStatusChange(tx *auditlog.Transaction, change *model.StatusChange, re
 	if err := change.Void(tx.Actor.UserID, tx.Now, reason); err != nil {
 		return err
 	}
-	change.State = apitypes.StatusChangeStateCancelled
+	// A cancelled change never reaches its effective date.
+	change.State, change.TimelineAt = apitypes.StatusChangeStateCancelled, change.RecordedAt
 	return updateStatusChange(tx, change, "cancel")
 }
 

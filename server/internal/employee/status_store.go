@@ -46,7 +46,7 @@ func insertStatusChange(tx *auditlog.Transaction, change *model.StatusChange) er
 }
 
 func updateStatusChange(tx *auditlog.Transaction, change *model.StatusChange, action string) error {
-	if err := tx.DB.Select("state", "from_status", model.VoidColumns).Updates(change).Error; err != nil {
+	if err := tx.DB.Select("state", "from_status", "timeline_at", model.VoidColumns).Updates(change).Error; err != nil {
 		return fmt.Errorf("update status change %s: %w", change.ID, err)
 	}
 	recordStatusChange(tx, change, action)

@@ -16,8 +16,8 @@ func (h *handlers) CreateCompany(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	company, err := h.companies.CreateCompany(c.Context(), getActor(c), input)
-	return sendJSON(c, fiber.StatusCreated, company, err)
+	company, isCreated, err := h.companies.CreateCompany(c.Context(), getActor(c), input)
+	return sendIdempotentResult(c, isCreated, company, err)
 }
 
 func (h *handlers) GetCompany(c fiber.Ctx, _ string) error {

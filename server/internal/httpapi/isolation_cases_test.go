@@ -35,7 +35,7 @@ type isolationCase struct {
 
 var (
 	employeeBody = object{"name": "Maria", "registrationNo": "7", "jobTitle": "Welder", "unitId": storedID("unitId"), "hireDate": "2020-01-01"}
-	ppeItemBody  = object{"name": "Boots", "category": "feet", "certificateNo": "1"}
+	ppeItemBody  = object{"id": generatedID("ppeItemId"), "name": "Boots", "category": "feet", "certificateNo": "1"}
 	voidBody     = object{"reason": "Mistake"}
 )
 

@@ -16,8 +16,8 @@ func (h *handlers) CreatePpeItem(c fiber.Ctx, _ string) error {
 	if err != nil {
 		return err
 	}
-	item, err := h.catalog.CreateItem(c.Context(), getActor(c), input)
-	return sendJSON(c, fiber.StatusCreated, item, err)
+	item, isCreated, err := h.catalog.CreateItem(c.Context(), getActor(c), input)
+	return sendIdempotentResult(c, isCreated, item, err)
 }
 
 func (h *handlers) UpdatePpeItem(c fiber.Ctx, _, itemID string) error {

@@ -22,6 +22,7 @@ type Company struct {
 	// AcknowledgementVersion is the version that a new delivery uses by default.
 	AcknowledgementVersion int
 	Archived               bool
+	RequestHash            *string
 	CreatedAt              time.Time
 }
 

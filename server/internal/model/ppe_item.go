@@ -22,6 +22,7 @@ type PpeItem struct {
 	Sizes         []string `gorm:"serializer:json"`
 	Disposable    bool
 	ArchivedAt    *time.Time
+	RequestHash   *string
 	CreatedAt     time.Time
 }
 

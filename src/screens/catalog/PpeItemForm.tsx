@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { FormChipGroup, FormDateField, FormTextField, showFormError } from '../../components/form';
 import { CATEGORY_ICONS } from '../../components/ppe/categoryIcons';
@@ -35,6 +36,7 @@ export function PpeItemForm({ company, item, onClose }: PpeItemFormProps) {
   const { t } = useTranslation(['catalog', 'common', 'domain']);
   const [createPpeItem] = useCreatePpeItemMutation();
   const [updatePpeItem] = useUpdatePpeItemMutation();
+  const [id] = useState(() => item?.id ?? createUuid());
   const form = useForm({
     resolver: zodResolver(createPpeItemSchema(t)),
     defaultValues: getPpeItemValues(item),
@@ -46,7 +48,7 @@ export function PpeItemForm({ company, item, onClose }: PpeItemFormProps) {
 
   const saveItem = (archived: boolean, successMessage: string) =>
     form.handleSubmit(async values => {
-      const request = { companyId: company.id, ppeItemInput: { ...values, archived } };
+      const request = { companyId: company.id, ppeItemInput: { ...values, id, archived } };
       try {
         await (
           item ? updatePpeItem({ ...request, ppeItemId: item.id }) : createPpeItem(request)

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { showToast } from '../../components/ui';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -12,10 +14,11 @@ export function CompanyCreator() {
   const { deviceInfo } = useServices();
   const locale = useLanguage();
   const [createCompany] = useCreateCompanyMutation();
+  const [id] = useState(() => createUuid());
 
   async function saveCompany({ units, ...fields }: CompanyValues) {
     await createCompany({
-      companyInput: { ...fields, unitNames: units.map(unit => unit.name) },
+      companyInput: { ...fields, id, unitNames: units.map(unit => unit.name) },
     }).unwrap();
     showToast({ tone: 'success', message: t('form.created') });
   }

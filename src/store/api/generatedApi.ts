@@ -302,7 +302,9 @@ export type ListCompaniesApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type CreateCompanyApiResponse = /** status 201 Created. */ Company;
+export type CreateCompanyApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Company
+  | /** status 201 Created. */ Company;
 export type CreateCompanyApiArg = {
   companyInput: CompanyInput;
 };
@@ -408,7 +410,9 @@ export type ListPpeItemsApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type CreatePpeItemApiResponse = /** status 201 Created. */ PpeItem;
+export type CreatePpeItemApiResponse =
+  | /** status 200 The id was already stored with the same content. */ PpeItem
+  | /** status 201 Created. */ PpeItem;
 export type CreatePpeItemApiArg = {
   companyId: Id;
   ppeItemInput: PpeItemInput;
@@ -555,6 +559,8 @@ export type CompanyInput = {
   country: string;
   locale: Locale;
   unitNames: Name[];
+  /** Makes the request idempotent. */
+  id?: Id;
 };
 export type LeadDays = number;
 export type CompanyPatch = {
@@ -853,6 +859,8 @@ export type PpeItemInput = {
   sizes?: Size[];
   disposable?: boolean;
   archived?: boolean;
+  /** On creation, makes the request idempotent. Ignored on update. */
+  id?: Id;
 };
 export type Quantity = number;
 export type ReplacedLineInput = {
