@@ -30,7 +30,8 @@ export function createLineClosing(
   employeeStatus: EmployeeStatus,
   context: DueContext,
 ): LineClosing {
-  const wearReason = isLineDue(line, context) ? 'expired' : 'worn';
+  const hasExpired = line.dueReplaceDate !== null && line.dueReplaceDate <= context.today;
+  const wearReason = hasExpired ? 'expired' : 'worn';
   return {
     returnId: createUuid(),
     line,

@@ -9,9 +9,10 @@ export interface Clock {
   getCurrentTimestamp(): string;
   /**
    * Returns the ISO timestamp to record for a date chosen in a form, no earlier than
-   * `minimumTimestamp`. A return passes its line's `deliveredAt`.
+   * `minimumTimestamp`. A return passes its line's `deliveredAt`. A null `date` means that the
+   * user kept the default, which is the current time even after midnight has passed.
    */
-  getTimestampForDate(date: CalendarDate, minimumTimestamp?: string): string;
+  getTimestampForDate(date: CalendarDate | null, minimumTimestamp?: string): string;
 }
 
 /** Returns the device's clock corrected by the last known offset from the server's. */
@@ -22,7 +23,11 @@ export function useClock(): Clock {
       getCurrentTimestamp: () => new Date(getCorrectedTime(store.getState())).toISOString(),
       getTimestampForDate(date, minimumTimestamp) {
         const state = store.getState();
-        const timestamp = getTimestampForDate(date, selectTimeZone(state), getCorrectedTime(state));
+        const now = getCorrectedTime(state);
+        const timestamp =
+          date === null
+            ? new Date(now).toISOString()
+            : getTimestampForDate(date, selectTimeZone(state), now);
         return minimumTimestamp && Date.parse(timestamp) <= Date.parse(minimumTimestamp)
           ? minimumTimestamp
           : timestamp;

@@ -23,7 +23,11 @@ export interface DraftLineRowProps {
   line: DraftLine;
   /** The date of the delivery. */
   date: CalendarDate;
-  errors?: { quantity?: { message?: string }; ppeItemId?: { message?: string } };
+  errors?: {
+    quantity?: { message?: string };
+    ppeItemId?: { message?: string };
+    closing?: { quantity?: { message?: string } };
+  };
   onQuantityChange: (quantity: number) => void;
   onPress: () => void;
   /** A control under the row. */
@@ -56,7 +60,8 @@ export function DraftLineRow(props: DraftLineRowProps) {
       date: formatShortDate(dueDate, today),
     }).replace(/ /g, '\u00a0');
   const details = joinDetails(attributes, dueText);
-  const error = errors?.ppeItemId?.message ?? errors?.quantity?.message;
+  const error =
+    errors?.ppeItemId?.message ?? errors?.quantity?.message ?? errors?.closing?.quantity?.message;
   const isCertificateExpired = item !== undefined && hasExpiredCertificate(line, item, date);
 
   const notes = (isCertificateExpired || error) && (

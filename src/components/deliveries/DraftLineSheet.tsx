@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_CERTIFICATE_LENGTH, MAX_LOT_LENGTH, type DraftLine } from '../../domain/deliveryDraft';
@@ -13,10 +14,19 @@ interface DraftLineSheetProps {
   onChange: (changes: Partial<DraftLine>) => void;
   onRemove?: () => void;
   onClose: () => void;
+  /** Further fields of the same line. */
+  children?: ReactNode;
 }
 
 /** Edits the size, lot, product expiry and certificate of one line. */
-export function DraftLineSheet({ line, date, onChange, onRemove, onClose }: DraftLineSheetProps) {
+export function DraftLineSheet({
+  line,
+  date,
+  onChange,
+  onRemove,
+  onClose,
+  children,
+}: DraftLineSheetProps) {
   const { t } = useTranslation(['deliveries', 'common']);
   const itemSizes = useAppSelector(selectPpeItemsById).get(line.ppeItemId)?.sizes ?? [];
   // The employee's last size may have left the catalog since.
@@ -78,6 +88,7 @@ export function DraftLineSheet({ line, date, onChange, onRemove, onClose }: Draf
         autoCorrect={false}
         enterKeyHint="done"
       />
+      {children}
     </Sheet>
   );
 }

@@ -89,10 +89,11 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
     }
     Keyboard.dismiss();
     const closings = values.lines.flatMap(line => line.closing ?? []);
+    const chosenDate = values.date === form.formState.defaultValues?.date ? null : values.date;
     const input: DeliveryInput = {
       id: deliveryId,
       employeeId,
-      deliveredAt: clock.getTimestampForDate(values.date, findLatestDeliveredAt(closings)),
+      deliveredAt: clock.getTimestampForDate(chosenDate, findLatestDeliveredAt(closings)),
       confirmMethod: values.confirmMethod,
       acknowledgementVersion: acknowledgement.version,
       lines: values.lines.map(createLineInput),

@@ -51,10 +51,11 @@ export function ReturnSheet({ file: { employee }, lines, onClose }: ReturnSheetP
     if (isSaved.current) {
       return;
     }
+    const chosenDate = values.date === formState.defaultValues?.date ? null : values.date;
     const inputs = values.closings.map(closing => ({
       ...getClosingFields(closing),
       id: closing.returnId,
-      returnedAt: clock.getTimestampForDate(values.date, closing.line.deliveredAt),
+      returnedAt: clock.getTimestampForDate(chosenDate, closing.line.deliveredAt),
     }));
     try {
       await dispatch(enqueueReturns({ employeeId: employee.id, inputs }));

@@ -41,8 +41,8 @@ describe('suggestDraftLine', () => {
 
 describe('createLineClosing', () => {
   it.each([
-    ['expired', dueLine, 'active'],
-    ['worn', recentLine, 'active'],
+    ['expired', buildLine({ dueReplaceDate: TODAY }), 'active'],
+    ['worn', dueLine, 'active'],
     ['termination', dueLine, 'terminated'],
   ] as const)('defaults to the reason %s', (expectedReason, line, status) => {
     expect(createLineClosing(line, status, context).reason).toBe(expectedReason);

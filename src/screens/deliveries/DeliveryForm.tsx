@@ -7,6 +7,7 @@ import { DraftLineSheet } from '../../components/deliveries/DraftLineSheet';
 import { EmployeeStatusBanner } from '../../components/deliveries/EmployeeStatusBanner';
 import { useDeliveryForm } from '../../components/deliveries/useDeliveryForm';
 import { EmployeeStatusBadge } from '../../components/employees/EmployeeStatusBadge';
+import { ClosingFields } from '../../components/returns/ClosingFields';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Avatar,
@@ -126,7 +127,17 @@ export function DeliveryForm({ file, header, onSaved }: DeliveryFormProps) {
           onChange={changes => updateLine(editedLine.id, changes)}
           onRemove={() => setLines(lines.filter(line => line.id !== editedLine.id))}
           onClose={() => setEditedLineId(null)}
-        />
+        >
+          {editedLine.closing && (
+            <ClosingFields
+              kind="replacement"
+              closing={editedLine.closing}
+              isOneOfSeveral={false}
+              quantityError={lineErrors?.[lines.indexOf(editedLine)]?.closing?.quantity?.message}
+              onChange={closing => updateLine(editedLine.id, { closing })}
+            />
+          )}
+        </DraftLineSheet>
       )}
       <ConfirmationSheet {...discardSheetProps} />
     </Screen>
