@@ -598,6 +598,31 @@ paths:
             image/png:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: signDelivery
+      tags: [deliveries]
+      summary: Confirm a pending or disputed delivery with an on-site signature (staff).
+      description: >-
+        A revision other than the current one answers 409. A repetition answers 200.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [confirmation, signature]
+              properties:
+                confirmation: { $ref: '#/components/schemas/SignatureConfirmationInput' }
+                signature: { type: string, format: binary, description: 'PNG of at most 512 KB and 2000 × 2000 pixels.' }
+            encoding:
+              confirmation: { contentType: application/json }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
   /companies/{companyId}/deliveries/{deliveryId}/void:
     parameters:
       - { $ref: '#/components/parameters/CompanyId' }
@@ -701,6 +726,114 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/AlertCounts' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/confirmation:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    post:
+      operationId: confirmDelivery
+      tags: [deliveries]
+      summary: Confirm receipt of a pending delivery (its employee, unless they recorded it).
+      description: >-
+        A revision other than the current one answers 409. A repetition answers 200.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ConfirmationInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/dispute:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    post:
+      operationId: disputeDelivery
+      tags: [deliveries]
+      summary: Report a problem with a pending delivery (its employee).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DisputeInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/revisions:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    post:
+      operationId: reviseDelivery
+      tags: [deliveries]
+      summary: Replace the lines of a disputed or pending delivery and ask for confirmation again (staff).
+      description: >-
+        Lines and replacement returns need new ids. A repetition answers 200.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeliveryRevisionInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Delivery' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/confirmation-links:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    post:
+      operationId: createConfirmationLink
+      tags: [deliveries]
+      summary: Issue a single-use link, valid for 7 days, to confirm a pending delivery (staff).
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ConfirmationLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      tags: [notifications]
+      summary: List the caller's notifications, newest first.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationList' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags: [notifications]
+      summary: Mark notifications as read.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationReadInput' }
+      responses:
+        '204':
+          description: Done.
         default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
@@ -1078,8 +1211,7 @@ components:
           disputeNote,
           acknowledgementVersion,
           recordedBy,
-          lines,
-        ]
+          lines, acknowledgementText]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         deliveredAt: { type: string, format: date-time }
@@ -1089,6 +1221,7 @@ components:
         acknowledgementVersion: { type: integer }
         recordedBy: { $ref: '#/components/schemas/UserReference' }
         lines: { type: array, items: { $ref: '#/components/schemas/DeliveredItem' } }
+        acknowledgementText: { type: string }
     DeliveredItem:
       type: object
       description: A line as shown to the person who confirms it.
@@ -1338,6 +1471,7 @@ components:
             minItems: 1,
             maxItems: 50,
           }
+        isBeforeTermination: { type: boolean, description: 'Records a delivery that a terminated employee signed before the termination was recorded and took effect.' }
     DeliveryLine:
       type: object
       required:
@@ -1408,8 +1542,7 @@ components:
           revision,
           acknowledgement,
           voiding,
-          lines,
-        ]
+          lines, disputedAt, linkIssuedBy, isBeforeTermination, previousRevisions]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         companyId: { $ref: '#/components/schemas/Id' }
@@ -1443,6 +1576,10 @@ components:
         acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
         voiding: { allOf: [{ $ref: '#/components/schemas/Voiding' }], nullable: true }
         lines: { type: array, items: { $ref: '#/components/schemas/DeliveryLine' } }
+        disputedAt: { type: string, format: date-time, nullable: true }
+        linkIssuedBy: { allOf: [{ $ref: '#/components/schemas/UserReference' }], nullable: true, description: 'Set when confirmChannel is link.' }
+        isBeforeTermination: { type: boolean }
+        previousRevisions: { type: array, items: { $ref: '#/components/schemas/DeliveryRevision' }, description: 'Oldest first.' }
     ReturnInput:
       type: object
       additionalProperties: false
@@ -1574,3 +1711,87 @@ components:
         replacementDue: { $ref: '#/components/schemas/UrgencyCounts' }
         certificateExpiry: { $ref: '#/components/schemas/UrgencyCounts' }
 
+    ConfirmationInput:
+      type: object
+      additionalProperties: false
+      required: [revision]
+      properties:
+        revision: { type: integer, minimum: 1, description: 'The revision that the employee saw.' }
+    DisputeInput:
+      type: object
+      additionalProperties: false
+      required: [revision, note]
+      properties:
+        revision: { type: integer, minimum: 1 }
+        note: { $ref: '#/components/schemas/Note' }
+    SignatureConfirmationInput:
+      type: object
+      additionalProperties: false
+      required: [revision, signedAt]
+      properties:
+        revision: { type: integer, minimum: 1 }
+        signedAt: { type: string, format: date-time }
+    DeliveryRevisionInput:
+      type: object
+      additionalProperties: false
+      required: [revision, deliveredAt, lines]
+      properties:
+        revision: { type: integer, minimum: 1, description: 'The revision being replaced.' }
+        deliveredAt: { type: string, format: date-time }
+        acknowledgementVersion: { type: integer, minimum: 1 }
+        lines: { type: array, items: { $ref: '#/components/schemas/DeliveryLineInput' }, minItems: 1, maxItems: 50 }
+    DeliveryRevision:
+      type: object
+      description: The content of a delivery before an edit.
+      required: [revision, deliveredAt, lines, disputeNote, disputedAt, revisedAt, revisedBy]
+      properties:
+        revision: { type: integer }
+        deliveredAt: { type: string, format: date-time }
+        lines: { type: array, items: { $ref: '#/components/schemas/DeliveredItem' } }
+        disputeNote: { type: string, nullable: true }
+        disputedAt: { type: string, format: date-time, nullable: true }
+        revisedAt: { type: string, format: date-time }
+        revisedBy: { $ref: '#/components/schemas/UserReference' }
+    ConfirmationLink:
+      type: object
+      required: [url, expiresAt]
+      properties:
+        url: { type: string }
+        expiresAt: { type: string, format: date-time }
+    NotificationKind: { type: string, enum: [delivery_pending, delivery_confirmed, delivery_disputed, alert_summary] }
+    Notification:
+      type: object
+      required: [id, kind, companyId, companyName, employeeId, employeeName, unitId, deliveryId, newAlertCount, overdueAlertCount, createdAt, readAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        companyName: { type: string }
+        employeeId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        employeeName: { type: string, nullable: true }
+        unitId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true, description: 'The current unit of the employee.' }
+        deliveryId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        newAlertCount: { type: integer }
+        overdueAlertCount: { type: integer, description: 'Alerts that became overdue.' }
+        createdAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time, nullable: true }
+    NotificationList:
+      type: object
+      required: [items, nextCursor, unreadCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { type: string, nullable: true }
+        unreadCount: { type: integer }
+    NotificationReadInput:
+      type: object
+      additionalProperties: false
+      properties:
+        notificationIds: { type: array, items: { $ref: '#/components/schemas/Id' }, minItems: 1, maxItems: 200, description: 'Omit it to mark all.' }
+    LiveEventType: { type: string, enum: [company_changed, notifications_changed] }
+    LiveEvent:
+      type: object
+      description: A message of the WebSocket at /events. It says only what to refetch.
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LiveEventType' }
+        companyId: { $ref: '#/components/schemas/Id' }

@@ -221,6 +221,13 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/signature`,
       }),
     }),
+    signDelivery: build.mutation<SignDeliveryApiResponse, SignDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/signature`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
     voidDelivery: build.mutation<VoidDeliveryApiResponse, VoidDeliveryApiArg>({
       query: queryArg => ({
         url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/void`,
@@ -261,6 +268,55 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           unitId: queryArg.unitId,
         },
+      }),
+    }),
+    confirmDelivery: build.mutation<ConfirmDeliveryApiResponse, ConfirmDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/confirmation`,
+        method: 'POST',
+        body: queryArg.confirmationInput,
+      }),
+    }),
+    disputeDelivery: build.mutation<DisputeDeliveryApiResponse, DisputeDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/dispute`,
+        method: 'POST',
+        body: queryArg.disputeInput,
+      }),
+    }),
+    reviseDelivery: build.mutation<ReviseDeliveryApiResponse, ReviseDeliveryApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/revisions`,
+        method: 'POST',
+        body: queryArg.deliveryRevisionInput,
+      }),
+    }),
+    createConfirmationLink: build.mutation<
+      CreateConfirmationLinkApiResponse,
+      CreateConfirmationLinkApiArg
+    >({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/confirmation-links`,
+        method: 'POST',
+      }),
+    }),
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      query: queryArg => ({
+        url: `/me/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    markNotificationsRead: build.mutation<
+      MarkNotificationsReadApiResponse,
+      MarkNotificationsReadApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/notifications/read`,
+        method: 'POST',
+        body: queryArg.notificationReadInput,
       }),
     }),
   }),
@@ -440,6 +496,16 @@ export type GetDeliverySignatureApiArg = {
   companyId: Id;
   deliveryId: Id;
 };
+export type SignDeliveryApiResponse = /** status 200 OK. */ Delivery;
+export type SignDeliveryApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+  body: {
+    confirmation: SignatureConfirmationInput;
+    /** PNG of at most 512 KB and 2000 × 2000 pixels. */
+    signature: Blob;
+  };
+};
 export type VoidDeliveryApiResponse = /** status 200 OK. */ Delivery;
 export type VoidDeliveryApiArg = {
   companyId: Id;
@@ -473,6 +539,38 @@ export type GetAlertCountsApiResponse = /** status 200 OK. */ AlertCounts;
 export type GetAlertCountsApiArg = {
   companyId: Id;
   unitId?: Id;
+};
+export type ConfirmDeliveryApiResponse = /** status 200 OK. */ Delivery;
+export type ConfirmDeliveryApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+  confirmationInput: ConfirmationInput;
+};
+export type DisputeDeliveryApiResponse = /** status 200 OK. */ Delivery;
+export type DisputeDeliveryApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+  disputeInput: DisputeInput;
+};
+export type ReviseDeliveryApiResponse = /** status 200 OK. */ Delivery;
+export type ReviseDeliveryApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+  deliveryRevisionInput: DeliveryRevisionInput;
+};
+export type CreateConfirmationLinkApiResponse = /** status 201 Created. */ ConfirmationLink;
+export type CreateConfirmationLinkApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+};
+export type ListNotificationsApiResponse = /** status 200 OK. */ NotificationList;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  notificationReadInput: NotificationReadInput;
 };
 export type ApiError = {
   /** Stable identifier, such as employee_terminated. */
@@ -652,6 +750,7 @@ export type UnconfirmedDelivery = {
   acknowledgementVersion: number;
   recordedBy: UserReference;
   lines: DeliveredItem[];
+  acknowledgementText: string;
 };
 export type PpeFile = {
   employee: Employee;
@@ -769,6 +868,15 @@ export type DeliveryLine = {
   /** The return of the line that this one replaced. */
   replacedReturn: PpeReturn | null;
 };
+export type DeliveryRevision = {
+  revision: number;
+  deliveredAt: string;
+  lines: DeliveredItem[];
+  disputeNote: string | null;
+  disputedAt: string | null;
+  revisedAt: string;
+  revisedBy: UserReference;
+};
 export type Delivery = {
   id: Id;
   companyId: Id;
@@ -794,6 +902,12 @@ export type Delivery = {
   acknowledgement: Acknowledgement;
   voiding: Voiding | null;
   lines: DeliveryLine[];
+  disputedAt: string | null;
+  /** Set when confirmChannel is link. */
+  linkIssuedBy: UserReference | null;
+  isBeforeTermination: boolean;
+  /** Oldest first. */
+  previousRevisions: DeliveryRevision[];
 };
 export type StatusChangeState = 'scheduled' | 'applied' | 'cancelled' | 'voided';
 export type StatusChange = {
@@ -897,6 +1011,12 @@ export type DeliveryInput = {
   lat?: number | null;
   lng?: number | null;
   lines: DeliveryLineInput[];
+  /** Records a delivery that a terminated employee signed before the termination was recorded and took effect. */
+  isBeforeTermination?: boolean;
+};
+export type SignatureConfirmationInput = {
+  revision: number;
+  signedAt: string;
 };
 export type ReturnInput = {
   id: Id;
@@ -942,4 +1062,50 @@ export type UrgencyCounts = {
 export type AlertCounts = {
   replacementDue: UrgencyCounts;
   certificateExpiry: UrgencyCounts;
+};
+export type ConfirmationInput = {
+  /** The revision that the employee saw. */
+  revision: number;
+};
+export type DisputeInput = {
+  revision: number;
+  note: Note;
+};
+export type DeliveryRevisionInput = {
+  /** The revision being replaced. */
+  revision: number;
+  deliveredAt: string;
+  acknowledgementVersion?: number;
+  lines: DeliveryLineInput[];
+};
+export type ConfirmationLink = {
+  url: string;
+  expiresAt: string;
+};
+export type NotificationKind =
+  'delivery_pending' | 'delivery_confirmed' | 'delivery_disputed' | 'alert_summary';
+export type Notification = {
+  id: Id;
+  kind: NotificationKind;
+  companyId: Id;
+  companyName: string;
+  employeeId: Id | null;
+  employeeName: string | null;
+  /** The current unit of the employee. */
+  unitId: Id | null;
+  deliveryId: Id | null;
+  newAlertCount: number;
+  /** Alerts that became overdue. */
+  overdueAlertCount: number;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationList = {
+  items: Notification[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type NotificationReadInput = {
+  /** Omit it to mark all. */
+  notificationIds?: Id[];
 };
