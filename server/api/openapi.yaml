@@ -915,6 +915,10 @@ components:
             additionalProperties: { type: string },
             description: 'A message for each refused field, by dotted path such as lines.0.quantity.',
           }
+        recovery:
+          type: string
+          enum: [before_termination]
+          description: 'With employee_terminated: the delivery is accepted when sent again with isBeforeTermination.'
     EmailInput:
       type: object
       additionalProperties: false
@@ -1440,9 +1444,10 @@ components:
         lot: { type: string, maxLength: 200, nullable: true }
         size:
           {
-            allOf: [{ $ref: '#/components/schemas/Size' }],
+            type: string,
+            maxLength: 20,
             nullable: true,
-            description: 'Defaults to the last size of this item that the employee received.',
+            description: 'The empty string means no size. Omitted or null, it defaults to the last size of this item that the employee received.',
           }
         productExpiry: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
         replacedLine: { $ref: '#/components/schemas/ReplacedLineInput' }

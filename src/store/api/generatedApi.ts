@@ -581,6 +581,8 @@ export type ApiError = {
   fields?: {
     [key: string]: string;
   };
+  /** With employee_terminated: the delivery is accepted when sent again with isBeforeTermination. */
+  recovery?: 'before_termination';
 };
 export type EmailAddress = string;
 export type EmailInput = {
@@ -995,8 +997,8 @@ export type DeliveryLineInput = {
   /** As displayed to the employee. Defaults to the current certificate. */
   certificateNo?: string;
   lot?: string | null;
-  /** Defaults to the last size of this item that the employee received. */
-  size?: Size | null;
+  /** The empty string means no size. Omitted or null, it defaults to the last size of this item that the employee received. */
+  size?: string | null;
   productExpiry?: CalendarDate | null;
   replacedLine?: ReplacedLineInput;
 };
