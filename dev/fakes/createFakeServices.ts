@@ -3,6 +3,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeSignatureStore } from './FakeSignatureStore';
 import { FakeTokenStore } from './FakeTokenStore';
 
@@ -26,6 +27,7 @@ export function createFakeServices() {
       getTimeZone: () => 'America/Sao_Paulo',
     },
     networkMonitor: new FakeNetworkMonitor(),
+    pushGateway: new FakePushGateway(),
     splashScreen: { hide: () => Promise.resolve() },
     DatePicker: FakeDatePicker,
   } satisfies AppServices;

@@ -4,6 +4,7 @@ import type { FileUploader } from './FileUploader';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocationProvider } from './LocationProvider';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { PushGateway } from './PushGateway';
 import type { SignatureStore } from './SignatureStore';
 import type { SplashScreen } from './SplashScreen';
 import type { TokenStore } from './TokenStore';
@@ -19,6 +20,7 @@ export interface AppServices {
   fileUploader: FileUploader;
   deviceInfo: DeviceInfo;
   networkMonitor: NetworkMonitor;
+  pushGateway: PushGateway;
   splashScreen: SplashScreen;
   DatePicker: DatePicker;
 }

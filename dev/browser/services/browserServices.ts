@@ -2,17 +2,20 @@ import { del, get, keys, set } from 'idb-keyval';
 
 import { version } from '../../../package.json';
 import type { AppServices } from '../../../src/services/AppServices';
+import { createPushGateway } from '../../../src/services/push/createPushGateway';
 import type { AuthTokens } from '../../../src/services/TokenStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLocationProvider } from './browserLocationProvider';
 import { browserFileUploader, browserSignatureStore } from './browserSignatureStore';
+import { browserSystemNotifications } from './browserSystemNotifications';
 import { keyValueDatabase, tokenDatabase } from './databases';
 
 const TOKENS_KEY = 'tokens';
+// Vite proxies this path to the server, so the server needs no CORS headers.
+const API_BASE_URL = `${window.location.origin}/api`;
 
 export const browserServices: AppServices = {
-  // Vite proxies this path to the server, so the server needs no CORS headers.
-  apiBaseUrl: `${window.location.origin}/api`,
+  apiBaseUrl: API_BASE_URL,
   tokenStore: {
     loadTokens: async () => (await get<AuthTokens>(TOKENS_KEY, tokenDatabase)) ?? null,
     saveTokens: tokens => set(TOKENS_KEY, tokens, tokenDatabase),
@@ -40,6 +43,7 @@ export const browserServices: AppServices = {
       return () => window.removeEventListener('online', listener);
     },
   },
+  pushGateway: createPushGateway(API_BASE_URL, browserSystemNotifications),
   splashScreen: { hide: () => Promise.resolve() },
   DatePicker: BrowserDatePicker,
 };

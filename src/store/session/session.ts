@@ -1,6 +1,7 @@
 import type { User } from '../../domain/types';
 import type { AuthTokens } from '../../services/TokenStore';
 import { api } from '../api/api';
+import { startLiveUpdates } from '../push/liveUpdates';
 import { signedOut, userLoaded } from '../slices/auth';
 import { snapshotRestored } from '../slices/snapshot';
 import { entriesAdded } from '../slices/syncQueue';
@@ -55,11 +56,13 @@ export function startSession(user: User, tokens: AuthTokens): AppThunk<Promise<v
       },
       stop() {
         unsubscribe();
+        stopLiveUpdates();
         controller.abort();
         return syncEngine.stop();
       },
     };
     context.session = session;
+    const stopLiveUpdates = dispatch(startLiveUpdates(session));
 
     if (synced !== null) {
       dispatch(snapshotRestored(synced));

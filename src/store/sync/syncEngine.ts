@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { getBackoffDelay } from '../../utils/getBackoffDelay';
 import { api } from '../api/api';
 import { TAG_TYPES } from '../api/baseApi';
 import { isApiError, isOfflineError, isRefusal, OFFLINE_ERROR } from '../api/requestError';
@@ -14,7 +15,7 @@ import { sendQueue } from './sendQueue';
 import type { SyncContext } from './syncContext';
 
 export const SYNC_INTERVAL_MS = 60_000;
-const INITIAL_BACKOFF_MS = 2_000;
+const BACKOFF = { initialMs: 2_000, maxMs: SYNC_INTERVAL_MS };
 
 /** Runs one pass at a time: send the queue, pull the snapshot, invalidate the queries. */
 export interface SyncEngine {
@@ -28,12 +29,6 @@ export interface SyncEngine {
   saveSyncTimes(): void;
   /** Call after aborting the context's signal. Resolves when the current pass has ended. */
   stop(): Promise<void>;
-}
-
-/** Doubles per failure up to the sync interval. The jitter spreads the retries of many devices. */
-function getBackoffDelay(failureCount: number): number {
-  const ceiling = Math.min(SYNC_INTERVAL_MS, INITIAL_BACKOFF_MS * 2 ** (failureCount - 1));
-  return ceiling * (0.5 + Math.random() / 2);
 }
 
 async function reloadUser({ dispatch, getState, services }: SyncContext): Promise<void> {
@@ -118,7 +113,7 @@ export function createSyncEngine(sessionContext: SyncContext): SyncEngine {
       dispatch(api.util.invalidateTags([...TAG_TYPES]));
     }
     dateTimer.restart();
-    schedulePass(failureCount === 0 ? SYNC_INTERVAL_MS : getBackoffDelay(failureCount));
+    schedulePass(failureCount === 0 ? SYNC_INTERVAL_MS : getBackoffDelay(failureCount, BACKOFF));
   }
 
   function appendTask(task: () => Promise<void>): Promise<void> {
@@ -147,7 +142,7 @@ export function createSyncEngine(sessionContext: SyncContext): SyncEngine {
       // Queries that failed or were served from the response cache need a refetch.
       areQueriesStale = true;
       if (!isPassRunning && !signal.aborted) {
-        schedulePass(isOffline ? getBackoffDelay(1) : 0);
+        schedulePass(isOffline ? getBackoffDelay(1, BACKOFF) : 0);
       }
     },
     saveSyncTimes() {
