@@ -19,6 +19,7 @@ import (
 	"gearproof/server/internal/employee"
 	"gearproof/server/internal/filestore"
 	"gearproof/server/internal/model"
+	"gearproof/server/internal/notification"
 	"gearproof/server/internal/snapshot"
 	"gearproof/server/internal/timeline"
 )
@@ -48,6 +49,7 @@ type handlers struct {
 	catalog      catalog.Service
 	deliveries   delivery.Service
 	alerts       alert.Service
+	inbox        notification.Service
 	snapshots    snapshot.Service
 	timelines    timeline.Service
 }
@@ -62,6 +64,7 @@ func newHandlers(dependencies Dependencies) *handlers {
 		catalog:      catalog.Service{DB: db, Clock: clock},
 		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files},
 		alerts:       alert.Service{DB: db, Clock: clock},
+		inbox:        notification.Service{DB: db, Clock: clock},
 		snapshots:    snapshot.Service{DB: db, Clock: clock},
 		timelines:    timeline.Service{DB: db},
 	}
