@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { DraftSource } from '../components/deliveries/draftSource';
 import type { SignatureRequest } from '../components/deliveries/useDeliveryForm';
 import type { EmployeeStatus } from '../domain/types';
 
@@ -29,7 +30,7 @@ export type StaffStackParams = {
   EmployeeForm: { employeeId: string } | undefined;
   PpeFile: { employeeId: string };
   DeliveryDetail: { employeeId: string; deliveryId: string };
-  DeliveryForm: { employeeId: string };
+  DeliveryForm: { employeeId: string; draftSource?: DraftSource };
   Signature: SignatureRequest;
   PpeItemDetail: { ppeItemId: string };
   PpeItemForm: { ppeItemId: string } | undefined;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { getCalendarDate } from '../../domain/dates';
 import { createLineInput, type DraftLine } from '../../domain/deliveryDraft';
 import { findLatestDeliveredAt } from '../../domain/lineClosing';
 import type { Acknowledgement, DeliveryInput } from '../../domain/types';
@@ -14,6 +15,7 @@ import {
   enqueueDelivery,
   selectAcknowledgement,
   selectPpeItemsById,
+  selectTimeZone,
   selectToday,
   useAppDispatch,
   useAppSelector,
@@ -21,6 +23,7 @@ import {
 import { showErrorToast } from '../form';
 import { showToast } from '../ui';
 import { createDeliverySchema, type DeliveryValues } from './deliverySchema';
+import type { DeliveryDraft } from './draftSource';
 import { useDeliveryLocation, type DeliveryLocation } from './useDeliveryLocation';
 
 /** A delivery that awaits its signature. A later change of the snapshot does not affect it. */
@@ -35,19 +38,22 @@ export interface SignatureRequest {
 interface DeliveryFormOptions {
   employeeId: string;
   initialLines: DraftLine[];
+  /** Set when the form edits an existing record. */
+  draft?: DeliveryDraft;
   destination: SignatureRequest['destination'];
-  /** Called after an online request is queued. A signed delivery is saved by the Signature screen. */
-  onRequestSaved: () => void;
+  /** Called after an online request is saved. A signed delivery is saved by the Signature screen. */
+  onRequestSaved: (deliveryId: string) => void;
 }
 
 /** The values, validation and submission shared by the delivery form and the Replace sheet. */
 export function useDeliveryForm(options: DeliveryFormOptions) {
-  const { employeeId, initialLines, destination, onRequestSaved } = options;
+  const { employeeId, initialLines, draft, destination, onRequestSaved } = options;
   const { t } = useTranslation('deliveries');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const clock = useClock();
   const today = useAppSelector(selectToday);
+  const timeZone = useAppSelector(selectTimeZone);
   const itemsById = useAppSelector(selectPpeItemsById);
   const acknowledgement = useAppSelector(selectAcknowledgement);
   const { location, waitForCoordinates } = useDeliveryLocation();
@@ -57,7 +63,11 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
 
   const form = useForm<DeliveryValues>({
     resolver: zodResolver(createDeliverySchema(t, itemsById)),
-    defaultValues: { lines: initialLines, date: today, confirmMethod: 'onsite' },
+    defaultValues: {
+      lines: initialLines,
+      date: draft ? getCalendarDate(draft.deliveredAt, timeZone) : today,
+      confirmMethod: draft?.confirmMethod ?? 'onsite',
+    },
     mode: 'onChange',
   });
   const { control } = form;
@@ -72,15 +82,35 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
   }
 
   async function saveOnlineRequest(input: DeliveryInput) {
+    let savedId = input.id;
     try {
-      await dispatch(enqueueDelivery({ input: { ...input, ...(await waitForCoordinates()) } }));
+      if (draft?.serverAction) {
+        savedId = await draft.serverAction.save(input);
+      } else {
+        await dispatch(enqueueDelivery({ input: { ...input, ...(await waitForCoordinates()) } }));
+      }
     } catch (error) {
       showErrorToast(error);
       return;
     }
     isSaved.current = true;
-    showToast({ tone: 'success', message: t('requestSaved') });
-    onRequestSaved();
+    showToast({ tone: 'success', message: draft?.serverAction?.savedMessage ?? t('requestSaved') });
+    onRequestSaved(savedId);
+  }
+
+  function getDeliveredAt(values: DeliveryValues): string {
+    const minimumTimestamp = findLatestDeliveredAt(
+      values.lines.flatMap(line => line.closing ?? []),
+    );
+    if (values.date !== form.formState.defaultValues?.date) {
+      return clock.getTimestampForDate(values.date, minimumTimestamp);
+    }
+    if (draft === undefined) {
+      return clock.getTimestampForDate(null, minimumTimestamp);
+    }
+    return minimumTimestamp && Date.parse(minimumTimestamp) > Date.parse(draft.deliveredAt)
+      ? minimumTimestamp
+      : draft.deliveredAt;
   }
 
   const submitDelivery = form.handleSubmit(async values => {
@@ -88,12 +118,10 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
       return;
     }
     Keyboard.dismiss();
-    const closings = values.lines.flatMap(line => line.closing ?? []);
-    const chosenDate = values.date === form.formState.defaultValues?.date ? null : values.date;
     const input: DeliveryInput = {
       id: deliveryId,
       employeeId,
-      deliveredAt: clock.getTimestampForDate(chosenDate, findLatestDeliveredAt(closings)),
+      deliveredAt: getDeliveredAt(values),
       confirmMethod: values.confirmMethod,
       acknowledgementVersion: acknowledgement.version,
       lines: values.lines.map(createLineInput),
@@ -115,7 +143,9 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
     setLines,
     updateLine,
     submitButtonProps: {
-      label: t(confirmMethod === 'onsite' ? 'continueToSignature' : 'saveRequest'),
+      label:
+        draft?.serverAction?.label ??
+        t(confirmMethod === 'onsite' ? 'continueToSignature' : 'saveRequest'),
       onPress: () => submitDelivery(),
     },
   };

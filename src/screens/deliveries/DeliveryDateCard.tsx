@@ -10,7 +10,7 @@ import { selectToday, useAppSelector } from '../../store';
 
 interface DeliveryDateCardProps {
   date: CalendarDate;
-  location: DeliveryLocation;
+  location?: DeliveryLocation;
   onChange: (date: CalendarDate) => void;
 }
 
@@ -25,7 +25,7 @@ export function DeliveryDateCard({ date, location, onChange }: DeliveryDateCardP
       <CardGroup>
         <ListRow
           title={date === today ? t('todayWithDate', { date: formatDate(date) }) : formatDate(date)}
-          subtitle={<LocationStatus location={location} />}
+          subtitle={location && <LocationStatus location={location} />}
           leading={<IconTile icon="calendar" tone="neutral" />}
           showChevron
           onPress={() => setIsPickerOpen(true)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmMethodField } from '../../components/deliveries/ConfirmMethodField';
 import { DraftLineSheet } from '../../components/deliveries/DraftLineSheet';
+import type { DeliveryDraft } from '../../components/deliveries/draftSource';
 import { EmployeeStatusBanner } from '../../components/deliveries/EmployeeStatusBanner';
 import { useDeliveryForm } from '../../components/deliveries/useDeliveryForm';
 import { EmployeeStatusBadge } from '../../components/employees/EmployeeStatusBadge';
@@ -11,6 +12,7 @@ import { ClosingFields } from '../../components/returns/ClosingFields';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Avatar,
+  Banner,
   Button,
   CardGroup,
   ConfirmationSheet,
@@ -22,7 +24,7 @@ import {
 import { isReplaceableOn, suggestDraftLine } from '../../domain/deliveryDraft';
 import type { CalendarDate, PpeFile, PpeItem } from '../../domain/types';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { selectDueContext, useAppSelector } from '../../store';
+import { selectDueContext, selectIsOffline, useAppSelector } from '../../store';
 import { joinDetails } from '../../utils/joinDetails';
 import { CatalogPickerSheet } from './CatalogPickerSheet';
 import { DeliveryDateCard } from './DeliveryDateCard';
@@ -30,29 +32,35 @@ import { DeliveryFormLine } from './DeliveryFormLine';
 
 interface DeliveryFormProps {
   file: PpeFile;
+  /** Set when the form edits an existing record. */
+  draft?: DeliveryDraft;
   header: ReactNode;
-  /** Called after an online request is queued. */
-  onSaved: () => void;
+  /** Called after an online request is saved. */
+  onSaved: (deliveryId: string) => void;
 }
 
-export function DeliveryForm({ file, header, onSaved }: DeliveryFormProps) {
+export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps) {
   const { t } = useTranslation('deliveries');
   const { employee } = file;
   const isBlocked = employee.status === 'terminated';
   const isFocused = useIsFocused();
   const dueContext = useAppSelector(selectDueContext);
+  const serverAction = draft?.serverAction;
+  const offlineMessage = useAppSelector(selectIsOffline) ? serverAction?.offlineMessage : undefined;
   const { form, lines, lineErrors, date, location, setLines, updateLine, submitButtonProps } =
     useDeliveryForm({
       employeeId: employee.id,
-      initialLines: [],
+      initialLines: draft?.lines ?? [],
+      draft,
       destination: 'ppeFile',
-      onRequestSaved: () => {
+      onRequestSaved: deliveryId => {
         allowRemoval();
-        onSaved();
+        onSaved(deliveryId);
       },
     });
+  const hasChanges = draft ? form.formState.isDirty : lines.length > 0;
   // While the form is covered, only a saved signature removes it.
-  const { allowRemoval, discardSheetProps } = useDiscardConfirmation(isFocused && lines.length > 0);
+  const { allowRemoval, discardSheetProps } = useDiscardConfirmation(isFocused && hasChanges);
   const [isPickerOpen, setIsPickerOpen] = useState(lines.length === 0 && !isBlocked);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = lines.find(line => line.id === editedLineId);
@@ -74,8 +82,16 @@ export function DeliveryForm({ file, header, onSaved }: DeliveryFormProps) {
   return (
     <Screen
       header={header}
-      banner={<SyncBanner />}
-      footer={<Button {...submitButtonProps} disabled={isBlocked} />}
+      banner={
+        offlineMessage ? (
+          <Banner tone="warning" icon="cloud-off-outline" message={offlineMessage} />
+        ) : (
+          <SyncBanner />
+        )
+      }
+      footer={
+        <Button {...submitButtonProps} disabled={isBlocked || offlineMessage !== undefined} />
+      }
     >
       <CardGroup>
         <ListRow
@@ -86,6 +102,7 @@ export function DeliveryForm({ file, header, onSaved }: DeliveryFormProps) {
         />
       </CardGroup>
       <EmployeeStatusBanner status={employee.status} />
+      {draft?.notice && <Banner tone="warning" icon="message-alert-outline" {...draft.notice} />}
       <SectionHeader title={t('items')} />
       <CardGroup>
         {lines.map((line, index) => (
@@ -109,8 +126,12 @@ export function DeliveryForm({ file, header, onSaved }: DeliveryFormProps) {
         />
       </CardGroup>
       <FieldError message={lineErrors?.message} />
-      <DeliveryDateCard date={date} location={location} onChange={changeDate} />
-      <ConfirmMethodField control={form.control} />
+      <DeliveryDateCard
+        date={date}
+        location={serverAction ? undefined : location}
+        onChange={changeDate}
+      />
+      {!serverAction && <ConfirmMethodField control={form.control} />}
 
       {isPickerOpen && (
         <CatalogPickerSheet

@@ -6,23 +6,23 @@ import { usePpeFile } from '../../hooks/usePpeFile';
 import type { StaffScreenProps } from '../../navigation/types';
 import { selectActiveCompany, selectCatalog, useAppSelector } from '../../store';
 import { DeliveryForm } from './DeliveryForm';
+import { DraftDeliveryForm } from './DraftDeliveryForm';
 import { finishDeliveryFlow } from './finishDeliveryFlow';
 
 export function DeliveryFormScreen({ navigation, route }: StaffScreenProps<'DeliveryForm'>) {
   const { t } = useTranslation('deliveries');
-  const { employeeId } = route.params;
+  const { employeeId, draftSource } = route.params;
   const file = usePpeFile(employeeId);
   const company = useAppSelector(selectActiveCompany);
   const hasItems = useAppSelector(selectCatalog).some(item => !item.archived);
   const header = <ScreenHeader title={t('title')} backVariant="close" onBack={navigation.goBack} />;
 
   if (file && hasItems && !company?.archived) {
-    return (
-      <DeliveryForm
-        file={file}
-        header={header}
-        onSaved={() => finishDeliveryFlow(navigation, employeeId)}
-      />
+    const onSaved = () => finishDeliveryFlow(navigation, employeeId);
+    return draftSource ? (
+      <DraftDeliveryForm file={file} source={draftSource} onSaved={onSaved} />
+    ) : (
+      <DeliveryForm file={file} header={header} onSaved={onSaved} />
     );
   }
 

@@ -52,6 +52,7 @@ export const api = generatedApi
       voidStatusChange: snapshotMutation,
       createPpeItem: snapshotMutation,
       updatePpeItem: snapshotMutation,
+      reviseDelivery: snapshotMutation,
       voidDelivery: snapshotMutation,
       voidReturn: snapshotMutation,
     },

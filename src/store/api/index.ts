@@ -23,6 +23,7 @@ export const {
   useUpdatePpeItemMutation,
   useGetDeliveryQuery,
   useGetSignatureDataUriQuery,
+  useReviseDeliveryMutation,
   useVoidDeliveryMutation,
   useVoidReturnMutation,
 } = api;

@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { catalog } from './catalog';
 import { common } from './common';
 import { companies } from './companies';
+import { confirmation } from './confirmation';
 import { dashboard } from './dashboard';
 import { deliveries } from './deliveries';
 import { domain } from './domain';
@@ -18,6 +19,7 @@ export const ptBR = {
   catalog,
   common,
   companies,
+  confirmation,
   dashboard,
   deliveries,
   domain,
