@@ -27,3 +27,14 @@ export function suggestJobTitles(jobTitles: string[], query: string): string[] {
     ? []
     : jobTitles.filter(title => matchesQuery(normalizeSearchText(title)));
 }
+
+/** Reports whether an employee other than `id` has `registrationNo`, regardless of case. */
+export function isRegistrationNoTaken(
+  files: PpeFile[],
+  { id, registrationNo }: { id: string; registrationNo: string },
+): boolean {
+  const key = registrationNo.toLowerCase();
+  return files.some(
+    ({ employee }) => employee.id !== id && employee.registrationNo.toLowerCase() === key,
+  );
+}

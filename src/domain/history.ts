@@ -1,6 +1,11 @@
-import type { DeliveryOperation, QueueEntry, QueueEntryState } from './queueEntry';
 import type {
-  Acknowledgement,
+  DeliveryOperation,
+  QueueEntry,
+  QueueEntryState,
+  ReturnOperation,
+  SignatureOperation,
+} from './queueEntry';
+import type {
   Delivery,
   DeliveryLine,
   LineInUse,
@@ -12,18 +17,25 @@ import type {
 /** The state of a queue entry that the server has not stored. */
 export type UnsentState = Exclude<QueueEntryState, { status: 'acknowledged' }>;
 
-/** A timeline entry from the server, or one built from a queue entry. */
-export interface HistoryEntry extends TimelineEntry {
+interface LocalRecord {
+  id: string;
   unsentState?: UnsentState;
   /** The signature on the device, which exists only while `unsentState` is set. */
   signatureFileName?: string;
+}
+
+/** A timeline entry from the server, or one built from a queue entry. */
+export type HistoryEntry = TimelineEntry & LocalRecord;
+
+/** A signature from the queue. `id` is that of its delivery. */
+export interface HistorySignature extends LocalRecord {
+  signedAt: string;
 }
 
 /** The values of a record that the server copies from its own data. */
 export interface HistoryContext {
   unitName: string;
   jobTitle: string;
-  acknowledgement: Acknowledgement;
   /** The lines that a queued delivery can have replaced. */
   knownLines: readonly LineInUse[];
 }
@@ -92,15 +104,26 @@ function buildDelivery(entry: QueueEntry & DeliveryOperation, context: HistoryCo
     signatureFileUrl: null,
     disputeNote: null,
     revision: 1,
-    acknowledgement: context.acknowledgement,
+    acknowledgement: { version: entry.acknowledgementVersion, text: entry.acknowledgementText },
+    disputedAt: null,
+    linkIssuedBy: null,
+    isBeforeTermination: input.isBeforeTermination ?? false,
+    previousRevisions: [],
     voiding: null,
     lines: buildDeliveryLines(entry, context.knownLines),
   };
 }
 
+function getUnsentState({ state }: QueueEntry): UnsentState | undefined {
+  return state.status === 'acknowledged' ? undefined : state;
+}
+
 /** Returns `entry` in the shape that the server's timeline will give it. */
-export function buildHistoryEntry(entry: QueueEntry, context: HistoryContext): HistoryEntry {
-  const unsentState = entry.state.status === 'acknowledged' ? undefined : entry.state;
+export function buildHistoryEntry(
+  entry: QueueEntry & (DeliveryOperation | ReturnOperation),
+  context: HistoryContext,
+): HistoryEntry {
+  const unsentState = getUnsentState(entry);
   const common = { id: entry.id, kind: entry.kind, unsentState };
   switch (entry.kind) {
     case 'delivery':
@@ -119,18 +142,55 @@ export function buildHistoryEntry(entry: QueueEntry, context: HistoryContext): H
   }
 }
 
+export function buildHistorySignature(entry: QueueEntry & SignatureOperation): HistorySignature {
+  const unsentState = getUnsentState(entry);
+  return {
+    id: entry.deliveryId,
+    signedAt: entry.input.signedAt,
+    unsentState,
+    signatureFileName: unsentState && entry.signatureFileName,
+  };
+}
+
+/** Returns `entry` with the one of `signatures` that belongs to it. A failed one confirms nothing. */
+export function applySignatures(
+  entry: HistoryEntry,
+  signatures: readonly HistorySignature[],
+): HistoryEntry {
+  const signature = signatures.find(({ id }) => id === entry.id);
+  if (signature === undefined || !entry.delivery || entry.delivery.confirmState === 'confirmed') {
+    return entry;
+  }
+  const { signedAt, signatureFileName } = signature;
+  const unsentState = entry.unsentState ?? signature.unsentState;
+  if (signature.unsentState?.status === 'failed') {
+    return { ...entry, unsentState };
+  }
+  return {
+    ...entry,
+    unsentState,
+    signatureFileName,
+    delivery: {
+      ...entry.delivery,
+      confirmState: 'confirmed',
+      confirmChannel: 'signature',
+      confirmedAt: signedAt,
+    },
+  };
+}
+
 /**
  * Returns `currentEntries` after the entries of `previousEntries` that have left the queue. Only a
  * failed entry can be discarded, so any other left because the server stored it.
  */
-export function retainSentEntries(
-  previousEntries: readonly HistoryEntry[],
-  currentEntries: readonly HistoryEntry[],
-): HistoryEntry[] {
+export function retainSentEntries<Entry extends LocalRecord>(
+  previousEntries: readonly Entry[],
+  currentEntries: readonly Entry[],
+): Entry[] {
   const sentEntries = previousEntries
     .filter(entry => entry.unsentState?.status !== 'failed')
     .filter(entry => !currentEntries.some(({ id }) => id === entry.id))
-    .map(({ unsentState, signatureFileName, ...entry }) => entry);
+    .map(entry => ({ ...entry, unsentState: undefined, signatureFileName: undefined }));
   return [...sentEntries, ...currentEntries];
 }
 

@@ -1,8 +1,18 @@
-import type { DeliveryInput, LineInUse, ReturnInput, UserReference } from './types';
+import type {
+  ApiError,
+  DeliveredItem,
+  DeliveryInput,
+  Employee,
+  EmployeeInput,
+  LineInUse,
+  ReturnInput,
+  SignatureConfirmationInput,
+  UserReference,
+} from './types';
 
 export type QueueFailure =
   /** The server refused the entry. `message` is its sentence for the user. */
-  | { reason: 'refused'; code: string; message: string }
+  | ({ reason: 'refused' } & ApiError)
   /** The server was ready and still failed on this entry repeatedly. */
   | { reason: 'serverError' }
   | { reason: 'unreadableSignature' }
@@ -20,6 +30,8 @@ export interface DeliveryOperation {
   input: DeliveryInput;
   signatureFileName: string | null;
   acknowledgementVersion: number;
+  /** The text that the employee saw. The company can change it before the entry is sent. */
+  acknowledgementText: string;
   /** The lines that the delivery opens, in the order of `input.lines`. */
   lines: LineInUse[];
 }
@@ -31,12 +43,29 @@ export interface ReturnOperation {
   line: LineInUse;
 }
 
+/** The on-site signature of a pending or disputed delivery. */
+export interface SignatureOperation {
+  kind: 'signature';
+  deliveryId: string;
+  input: SignatureConfirmationInput;
+  signatureFileName: string;
+  items: DeliveredItem[];
+}
+
+export interface EmployeeOperation {
+  kind: 'employee';
+  input: EmployeeInput & { id: string };
+  /** The employee as the server will store it. */
+  employee: Employee;
+}
+
 /** To add a kind, extend this union; the compiler then lists every switch that must handle it. */
-export type QueueOperation = DeliveryOperation | ReturnOperation;
+export type QueueOperation =
+  DeliveryOperation | ReturnOperation | SignatureOperation | EmployeeOperation;
 
 /** A write that the snapshot does not include yet, with the data needed to display it. */
 export type QueueEntry = QueueOperation & {
-  /** The id of the record that the entry creates. */
+  /** The id of the record that the entry creates, or the result of getSignatureEntryId. */
   id: string;
   /** Entries are sent and applied in ascending order of `sequence`. */
   sequence: number;
@@ -49,14 +78,37 @@ export type QueueEntry = QueueOperation & {
   state: QueueEntryState;
 };
 
+/** A delivery has at most one signature entry, so a new signature replaces a failed one. */
+export function getSignatureEntryId(deliveryId: string): string {
+  return `${deliveryId}-signature`;
+}
+
+/** Returns the id of the record with which the server answers `entry`. */
+export function getRecordId(entry: QueueEntry): string {
+  return entry.kind === 'signature' ? entry.deliveryId : entry.id;
+}
+
 export function getSignatureFileName(entry: QueueEntry): string | null {
-  return entry.kind === 'delivery' ? entry.signatureFileName : null;
+  return 'signatureFileName' in entry ? entry.signatureFileName : null;
+}
+
+/** Reports whether the server offered to record `entry` as delivered before the termination. */
+export function canRecordBeforeTermination({ kind, state }: QueueEntry): boolean {
+  return (
+    kind === 'delivery' &&
+    state.status === 'failed' &&
+    state.failure.reason === 'refused' &&
+    state.failure.recovery === 'before_termination'
+  );
 }
 
 function getCreatedIds(entry: QueueEntry): string[] {
   switch (entry.kind) {
     case 'delivery':
-      return entry.lines.map(line => line.id);
+      return [entry.id, ...entry.lines.map(line => line.id)];
+    case 'employee':
+      return [entry.id];
+    case 'signature':
     case 'return':
       return [];
   }
@@ -65,9 +117,16 @@ function getCreatedIds(entry: QueueEntry): string[] {
 function getReferencedIds(entry: QueueEntry): string[] {
   switch (entry.kind) {
     case 'delivery':
-      return entry.input.lines.flatMap(line => line.replacedLine?.lineId ?? []);
+      return [
+        entry.employeeId,
+        ...entry.input.lines.flatMap(line => line.replacedLine?.lineId ?? []),
+      ];
     case 'return':
       return [entry.input.lineId];
+    case 'signature':
+      return [entry.deliveryId];
+    case 'employee':
+      return [];
   }
 }
 

@@ -1,7 +1,14 @@
 import { calculateDueDate, deductLineQuantity } from './lines';
-import type { DeliveryOperation, QueueEntry, ReturnOperation } from './queueEntry';
+import type {
+  DeliveryOperation,
+  EmployeeOperation,
+  QueueEntry,
+  ReturnOperation,
+  SignatureOperation,
+} from './queueEntry';
 import type {
   DeliveryInput,
+  Employee,
   LineInUse,
   PpeFile,
   ReturnInput,
@@ -25,10 +32,11 @@ export function createDeliveryOperation(
     const displayedValues = {
       itemName: line.itemName ?? item.name,
       certificateNo: line.certificateNo ?? item.certificateNo,
-      size: line.size ?? file.lastSizes[item.id] ?? null,
     };
+    const size = (line.size === undefined ? file.lastSizes[item.id] : line.size) || null;
     const lineInUse: LineInUse = {
       ...displayedValues,
+      size,
       id: line.id,
       deliveryId: input.id,
       deliveredAt: input.deliveredAt,
@@ -44,7 +52,8 @@ export function createDeliveryOperation(
       }),
     };
     // The request carries the displayed values, because the catalog can change before it is sent.
-    return { lineInUse, lineInput: { ...line, ...displayedValues } };
+    // An empty size means none; the server would replace a null with the employee's last size.
+    return { lineInUse, lineInput: { ...line, ...displayedValues, size: size ?? '' } };
   });
   const acknowledgementVersion = input.acknowledgementVersion ?? acknowledgement.version;
   return {
@@ -56,6 +65,7 @@ export function createDeliveryOperation(
     },
     signatureFileName,
     acknowledgementVersion,
+    acknowledgementText: acknowledgement.text,
     lines: resolvedLines.map(line => line.lineInUse),
   };
 }
@@ -69,8 +79,37 @@ export function createReturnOperation(input: ReturnInput, file: PpeFile): Return
   return { kind: 'return', input, line };
 }
 
+/**
+ * The delivery may have left `file` while the employee was signing. The signature is queued
+ * regardless, and the server decides.
+ */
+export function createSignatureOperation(
+  signature: Omit<SignatureOperation, 'kind' | 'items'>,
+  file: PpeFile,
+): SignatureOperation {
+  const delivery = file.unconfirmedDeliveries.find(({ id }) => id === signature.deliveryId);
+  return { kind: 'signature', ...signature, items: delivery?.lines ?? [] };
+}
+
+export function createEmployeeOperation(
+  input: EmployeeOperation['input'],
+  companyId: string,
+  createdAt: string,
+): EmployeeOperation {
+  const { inviteEmail, phone = null, ...fields } = input;
+  return {
+    kind: 'employee',
+    input,
+    employee: { ...fields, phone, companyId, createdAt, status: 'active', userId: null },
+  };
+}
+
+export function createEmptyPpeFile(employee: Employee): PpeFile {
+  return { employee, linesInUse: [], unconfirmedDeliveries: [], lastSizes: {} };
+}
+
 function createUnconfirmedDelivery(
-  { input, lines, acknowledgementVersion }: DeliveryOperation,
+  { input, lines, acknowledgementVersion, acknowledgementText }: DeliveryOperation,
   recordedBy: UserReference,
 ): UnconfirmedDelivery {
   return {
@@ -80,6 +119,7 @@ function createUnconfirmedDelivery(
     revision: 1,
     disputeNote: null,
     acknowledgementVersion,
+    acknowledgementText,
     recordedBy,
     lines: lines.map(({ id, ppeItemId, itemName, certificateNo, remainingQuantity, size }) => ({
       id,
@@ -110,7 +150,13 @@ function applyDelivery(
   }
   const lastSizes = { ...file.lastSizes };
   for (const { ppeItemId, size } of lines) {
-    if (size !== null) {
+    const hasLaterSize = file.linesInUse.some(
+      line =>
+        line.ppeItemId === ppeItemId &&
+        line.size !== null &&
+        Date.parse(line.deliveredAt) > Date.parse(input.deliveredAt),
+    );
+    if (size !== null && !hasLaterSize) {
       lastSizes[ppeItemId] = size;
     }
   }
@@ -134,5 +180,14 @@ export function applyQueueEntry(file: PpeFile, entry: QueueEntry): PpeFile {
       const { lineId, quantity } = entry.input;
       return { ...file, linesInUse: deductLineQuantity(file.linesInUse, lineId, quantity) };
     }
+    case 'signature':
+      return {
+        ...file,
+        unconfirmedDeliveries: file.unconfirmedDeliveries.filter(
+          ({ id }) => id !== entry.deliveryId,
+        ),
+      };
+    case 'employee':
+      return file;
   }
 }

@@ -27,7 +27,7 @@ export function comparePpeFiles(first: PpeFile, second: PpeFile): number {
 }
 
 /** Merges two ordered lists in linear time. */
-function mergeOrderedFiles(first: PpeFile[], second: PpeFile[]): PpeFile[] {
+export function mergeOrderedFiles(first: PpeFile[], second: PpeFile[]): PpeFile[] {
   const merged: PpeFile[] = [];
   let secondIndex = 0;
   for (const file of first) {

@@ -12,11 +12,17 @@ export {
   type ThemePreference,
 } from './slices/preferences';
 export {
-  discardQueueEntry,
   enqueueDelivery,
+  enqueueEmployee,
   enqueueReturns,
+  enqueueSignature,
+} from './sync/enqueueThunks';
+export {
+  discardQueueEntry,
+  recordBeforeTermination,
   refreshData,
   retryQueueEntry,
+  waitForEntryFailure,
 } from './sync/queueThunks';
 
 export * from './selectors/ppeFiles';

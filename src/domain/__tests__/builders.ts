@@ -80,6 +80,7 @@ export function buildUnconfirmedDelivery(
     revision: 1,
     disputeNote: null,
     acknowledgementVersion: 2,
+    acknowledgementText: 'Received.',
     recordedBy: { id: 'tina', name: 'Tina' },
     lines: [],
     ...overrides,

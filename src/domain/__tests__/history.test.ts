@@ -1,5 +1,5 @@
 import { buildHistoryEntry, mergeHistory, retainSentEntries, type HistoryEntry } from '../history';
-import type { QueueEntry } from '../queueEntry';
+import type { DeliveryOperation, QueueEntry } from '../queueEntry';
 import { buildDeliveryInput, buildLine, NOW } from './builders';
 
 const PENDING_STATE = { status: 'pending', serverErrorCount: 0 } as const;
@@ -44,11 +44,10 @@ describe('buildHistoryEntry', () => {
   const context = {
     unitName: 'Plant 1',
     jobTitle: 'Welder',
-    acknowledgement: { version: 1, text: 'I received it.' },
     knownLines: [buildLine({ id: 'old', itemName: 'Latex gloves', remainingQuantity: 3 })],
   };
   const replacedLine = { returnId: 'return', lineId: 'old', reason: 'worn' } as const;
-  const replacement: QueueEntry = {
+  const replacement: QueueEntry & DeliveryOperation = {
     kind: 'delivery',
     id: 'delivery',
     sequence: 1,
@@ -63,6 +62,7 @@ describe('buildHistoryEntry', () => {
     }),
     signatureFileName: 'signature.png',
     acknowledgementVersion: 1,
+    acknowledgementText: 'I received it.',
     lines: [buildLine({ id: 'new' })],
   };
 

@@ -1,19 +1,60 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import type { Employee } from '../../domain/types';
-import { useCreateEmployeeMutation, useUpdateEmployeeMutation } from '../../store/api';
+import { isRegistrationNoTaken } from '../../domain/employeeRoster';
+import type { ApiError, Employee } from '../../domain/types';
+import {
+  discardQueueEntry,
+  enqueueEmployee,
+  selectPpeFiles,
+  useAppStore,
+  waitForEntryFailure,
+} from '../../store';
+import { useUpdateEmployeeMutation, type ApiResponseError } from '../../store/api';
 import type { EmployeeFormOutput } from './employeeSchema';
 
-/** Returns a function that updates `employeeId`, or creates an employee when it is undefined. */
-export function useSaveEmployee(companyId: string, employeeId: string | undefined) {
-  const [createEmployee] = useCreateEmployeeMutation();
-  const [updateEmployee] = useUpdateEmployeeMutation();
-  // One id per form, so a retry after a lost response does not create a second employee.
-  const [newEmployeeId] = useState(() => createUuid());
+/** Gives a refusal the shape of a failed request, which the form displays under its fields. */
+function createValidationError(refusal: ApiError): ApiResponseError {
+  return { ...refusal, kind: 'api', status: 422 };
+}
 
-  return (values: EmployeeFormOutput): Promise<Employee> =>
+/**
+ * Returns a function that updates `employeeId` on the server, or queues a new employee when it is
+ * undefined. The new employee replaces the failed entry `failedEntryId`, if given.
+ */
+export function useSaveEmployee(
+  companyId: string,
+  employeeId: string | undefined,
+  failedEntryId?: string,
+) {
+  const { t } = useTranslation('sync');
+  const store = useAppStore();
+  const [updateEmployee] = useUpdateEmployeeMutation();
+  // One id per form, so a repeated submission does not create a second employee.
+  const [newEmployeeId] = useState(() => failedEntryId ?? createUuid());
+
+  async function addEmployee(values: EmployeeFormOutput) {
+    const input = { id: newEmployeeId, ...values };
+    if (isRegistrationNoTaken(selectPpeFiles(store.getState()), input)) {
+      const message = t('registrationNoTaken');
+      const fields = { registrationNo: message };
+      throw createValidationError({ code: 'registration_no_taken', message, fields });
+    }
+    await store.dispatch(enqueueEmployee({ input }));
+    const failure = await store.dispatch(waitForEntryFailure(input.id));
+    if (failure?.reason === 'refused') {
+      // An edited entry stays, because signed deliveries can depend on it.
+      if (failedEntryId === undefined) {
+        await store.dispatch(discardQueueEntry(input.id));
+      }
+      throw createValidationError(failure);
+    }
+    return input;
+  }
+
+  return (values: EmployeeFormOutput): Promise<Pick<Employee, 'id' | 'name' | 'unitId'>> =>
     employeeId === undefined
-      ? createEmployee({ companyId, employeeInput: { id: newEmployeeId, ...values } }).unwrap()
+      ? addEmployee(values)
       : updateEmployee({ companyId, employeeId, employeeUpdate: values }).unwrap();
 }

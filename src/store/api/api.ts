@@ -46,7 +46,7 @@ export const api = generatedApi
       createInvitation: invitationMutation,
       resendInvitation: invitationMutation,
       revokeInvitation: invitationMutation,
-      createEmployee: { ...snapshotMutation, ...invitationMutation },
+      createEmployee: invitationMutation,
       updateEmployee: snapshotMutation,
       createStatusChange: snapshotMutation,
       voidStatusChange: snapshotMutation,
@@ -94,6 +94,13 @@ export const api = generatedApi
       getSignatureDataUri: build.query<string, GetDeliverySignatureApiArg>({
         query: ({ companyId, deliveryId }) => ({
           url: `/companies/${companyId}/deliveries/${deliveryId}/signature`,
+        }),
+      }),
+      uploadSignature: build.mutation<Delivery, GetDeliverySignatureApiArg & { body: FormData }>({
+        query: ({ companyId, deliveryId, body }) => ({
+          url: `/companies/${companyId}/deliveries/${deliveryId}/signature`,
+          method: 'POST',
+          body,
         }),
       }),
       createSignedDelivery: build.mutation<Delivery, { companyId: string; body: FormData }>({

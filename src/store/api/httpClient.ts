@@ -50,7 +50,14 @@ async function readResponse(response: Response) {
 
 function createResponseError(status: number, body: Partial<ApiError> | null): RequestError {
   return typeof body?.code === 'string' && typeof body.message === 'string'
-    ? { kind: 'api', status, code: body.code, message: body.message, fields: body.fields }
+    ? {
+        kind: 'api',
+        status,
+        code: body.code,
+        message: body.message,
+        fields: body.fields,
+        recovery: body.recovery,
+      }
     : OFFLINE_ERROR;
 }
 

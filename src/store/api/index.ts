@@ -8,7 +8,7 @@ export {
   type RequestError,
 } from './requestError';
 
-// Deliveries and returns have no hook: they are written through the sync queue.
+// New deliveries, signatures, returns and employees have no hook: they are written through the sync queue.
 export const {
   useCreateRegistrationCodeMutation,
   useGetCompanyQuery,
@@ -17,7 +17,6 @@ export const {
   useCreateUnitMutation,
   useUpdateUnitMutation,
   useGetEmployeeQuery,
-  useCreateEmployeeMutation,
   useUpdateEmployeeMutation,
   useCreatePpeItemMutation,
   useUpdatePpeItemMutation,

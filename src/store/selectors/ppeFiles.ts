@@ -3,7 +3,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { sumQuantitiesInUse } from '../../domain/catalog';
 import { buildDashboardLists, type EmployeeLine } from '../../domain/dashboard';
 import { countEmployeesByStatus, listJobTitles } from '../../domain/employeeRoster';
-import { applyQueueEntry } from '../../domain/queueOperations';
+import type { QueueEntry } from '../../domain/queueEntry';
+import { applyQueueEntry, createEmptyPpeFile } from '../../domain/queueOperations';
+import { comparePpeFiles, mergeOrderedFiles, type Scope } from '../../domain/snapshot';
 import type { PpeFile } from '../../domain/types';
 import type { RootState } from '../types';
 import { selectQueueEntriesByEmployeeId } from './queue';
@@ -19,16 +21,30 @@ const selectServerFilesById = createSelector([selectServerFiles], files => {
   return filesById;
 });
 
+/** Returns the file of the employee that one of `entries` adds to `scope`. */
+function createAddedFile(entries: QueueEntry[], scope: Scope | undefined): PpeFile | undefined {
+  const employee = entries.find(entry => entry.kind === 'employee')?.employee;
+  const isInScope =
+    employee !== undefined &&
+    employee.companyId === scope?.companyId &&
+    (scope.unitId === null || scope.unitId === employee.unitId);
+  return isInScope ? createEmptyPpeFile(employee) : undefined;
+}
+
 /** Holds only the employees with queue entries, so a save does not copy the other files. */
 const selectQueuedFilesById = createSelector(
-  [selectServerFilesById, selectQueueEntriesByEmployeeId],
-  (serverFilesById, entriesByEmployeeId) => {
+  [
+    selectServerFilesById,
+    selectQueueEntriesByEmployeeId,
+    (state: RootState) => selectSnapshot(state)?.scope,
+  ],
+  (serverFilesById, entriesByEmployeeId, scope) => {
     const filesById = new Map<string, PpeFile>();
     entriesByEmployeeId.forEach((entries, employeeId) => {
-      const serverFile = serverFilesById.get(employeeId);
-      if (serverFile !== undefined) {
-        const appliedEntries = entries.filter(entry => entry.state.status !== 'failed');
-        filesById.set(employeeId, appliedEntries.reduce(applyQueueEntry, serverFile));
+      const appliedEntries = entries.filter(entry => entry.state.status !== 'failed');
+      const baseFile = serverFilesById.get(employeeId) ?? createAddedFile(appliedEntries, scope);
+      if (baseFile !== undefined) {
+        filesById.set(employeeId, appliedEntries.reduce(applyQueueEntry, baseFile));
       }
     });
     return filesById;
@@ -41,16 +57,21 @@ export const selectPpeFile = (state: RootState, employeeId: string) =>
 
 /** Every file of the active scope with its queue entries applied, ordered by employee name. */
 export const selectPpeFiles = createSelector(
-  [selectServerFiles, selectQueuedFilesById],
-  (files, queuedFilesById) =>
+  [selectServerFiles, selectServerFilesById, selectQueuedFilesById],
+  (files, serverFilesById, queuedFilesById) =>
     queuedFilesById.size === 0
       ? files
-      : files.map(file => queuedFilesById.get(file.employee.id) ?? file),
+      : mergeOrderedFiles(
+          files.map(file => queuedFilesById.get(file.employee.id) ?? file),
+          [...queuedFilesById.values()]
+            .filter(file => !serverFilesById.has(file.employee.id))
+            .sort(comparePpeFiles),
+        ),
 );
 
-export const selectEmployeeCounts = createSelector([selectServerFiles], countEmployeesByStatus);
+export const selectEmployeeCounts = createSelector([selectPpeFiles], countEmployeesByStatus);
 
-export const selectJobTitles = createSelector([selectServerFiles], listJobTitles);
+export const selectJobTitles = createSelector([selectPpeFiles], listJobTitles);
 
 export const selectDashboardLists = createSelector(
   [selectPpeFiles, selectDueContext],

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { QueueEntry } from '../../domain/queueEntry';
+import { getRecordId, type QueueEntry } from '../../domain/queueEntry';
 import { queueAdapter } from '../slices/syncQueue';
 import type { RootState } from '../types';
 
@@ -18,6 +18,12 @@ export const selectQueueEntry = (state: RootState, entryId: string): QueueEntry 
 export const selectUnsentQueueEntries = createSelector([selectAllQueueEntries], entries =>
   entries.filter(entry => entry.state.status !== 'acknowledged'),
 );
+
+/** The failed entry that creates or signs the record `recordId`. */
+export const selectFailedEntry = (state: RootState, recordId: string) =>
+  selectUnsentQueueEntries(state).find(
+    entry => entry.state.status === 'failed' && getRecordId(entry) === recordId,
+  );
 
 export const selectQueueEntriesByEmployeeId = createSelector([selectAllQueueEntries], entries => {
   const entriesByEmployeeId = new Map<string, QueueEntry[]>();

@@ -1,102 +1,108 @@
 import {
   findDependentEntries,
+  getSignatureFileName,
   type QueueEntry,
   type QueueEntryState,
-  type QueueOperation,
+  type QueueFailure,
 } from '../../domain/queueEntry';
-import { createDeliveryOperation, createReturnOperation } from '../../domain/queueOperations';
-import type {
-  DeliveryInput,
-  PpeFile,
-  ReturnInput,
-  SnapshotReferenceData,
-} from '../../domain/types';
-import { selectPpeFile } from '../selectors/ppeFiles';
 import { selectAllQueueEntries, selectQueueEntry } from '../selectors/queue';
-import { getCorrectedTime, selectSnapshot } from '../selectors/scope';
-import { entriesAdded, entriesRemoved, entryUpdated } from '../slices/syncQueue';
-import type { AppThunk } from '../types';
-import { deleteStoredEntries } from './entryPersistence';
+import { entriesRemoved, entryUpdated } from '../slices/syncQueue';
+import type { AppThunk, Session } from '../types';
+import { deleteSignatureFile, deleteStoredEntries } from './entryPersistence';
 
-const PENDING_STATE: QueueEntryState = { status: 'pending', serverErrorCount: 0 };
+export const PENDING_STATE: QueueEntryState = { status: 'pending', serverErrorCount: 0 };
 
-/** Queues an operation for each of `inputs`. An id that is already queued is skipped. */
-function enqueueOperations<Input extends { id: string }>(
-  employeeId: string,
-  inputs: Input[],
-  createOperation: (input: Input, file: PpeFile, data: SnapshotReferenceData) => QueueOperation,
+const OUTCOME_TIMEOUT_MS = 4_000;
+
+/**
+ * Overwrites the row of `failedEntry` with `replacement`, which has the same id, so a crash leaves
+ * exactly one of the two. The entries that failed because of it become pending again. Rejects, with
+ * nothing changed, when `replacement` cannot be written.
+ */
+export function replaceFailedEntry(
+  failedEntry: QueueEntry,
+  replacement: QueueEntry,
+  session: Session,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const { queueStorage, signal } = session;
+    const entries = selectAllQueueEntries(getState());
+    const dependents = findDependentEntries(failedEntry, entries).filter(
+      ({ state }) => state.status === 'failed' && state.failure.reason === 'dependencyFailed',
+    );
+    // An edit can refer to a line of a later entry, which must then be sent first.
+    const needsLaterEntry = entries.some(
+      entry =>
+        entry.sequence > failedEntry.sequence &&
+        findDependentEntries(entry, [replacement]).length > 0,
+    );
+    async function savePendingEntry(entry: QueueEntry, sequence: number) {
+      const pendingEntry = {
+        ...entry,
+        sequence: needsLaterEntry ? queueStorage.allocateSequence() : sequence,
+        state: PENDING_STATE,
+      };
+      await queueStorage.saveEntry(pendingEntry);
+      if (!signal.aborted) {
+        dispatch(entryUpdated(pendingEntry));
+      }
+    }
+
+    await savePendingEntry(replacement, failedEntry.sequence);
+    for (const dependent of dependents) {
+      // After a failed write the dependent stays visibly failed, with its own retry action.
+      await savePendingEntry(dependent, dependent.sequence).catch(console.warn);
+    }
+    if (getSignatureFileName(failedEntry) !== getSignatureFileName(replacement)) {
+      await deleteSignatureFile(failedEntry, services);
+    }
+    session.syncEngine.synchronize();
+  };
+}
+
+function resendFailedEntry(
+  entryId: string,
+  createReplacement: (entry: QueueEntry) => QueueEntry,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
-    const state = getState();
-    const { user } = state.auth;
-    const snapshot = selectSnapshot(state);
-    const file = selectPpeFile(state, employeeId);
-    if (session === null || user === null || snapshot === null || file === undefined) {
-      throw new Error(`employeeId ${employeeId} is not in the active scope`);
-    }
-    const entries = inputs
-      .filter(input => selectQueueEntry(state, input.id) === undefined)
-      .map((input): QueueEntry => ({
-        ...createOperation(input, file, snapshot.referenceData),
-        id: input.id,
-        sequence: session.queueStorage.allocateSequence(),
-        companyId: snapshot.scope.companyId,
-        employeeId,
-        employeeName: file.employee.name,
-        recordedBy: { id: user.id, name: user.name },
-        recordedAt: new Date(getCorrectedTime(state)).toISOString(),
-        state: PENDING_STATE,
-      }));
-    await session.queueStorage.addEntries(entries);
-    if (!session.signal.aborted) {
-      dispatch(entriesAdded(entries));
-      session.syncEngine.synchronize();
+    const entry = selectQueueEntry(getState(), entryId);
+    if (session !== null && entry?.state.status === 'failed') {
+      await dispatch(replaceFailedEntry(entry, createReplacement(entry), session));
     }
   };
 }
 
-/**
- * Queues a delivery or replacement. Resolves once it is durably stored; on rejection nothing is
- * queued and the caller still owns the signature file. Each line's item name, certificate and
- * size, and the acknowledgement version, default to the snapshot's.
- */
-export function enqueueDelivery(options: {
-  input: DeliveryInput;
-  signatureFileName?: string | null;
-}): AppThunk<Promise<void>> {
-  const { input, signatureFileName = null } = options;
-  return enqueueOperations(input.employeeId, [input], (delivery, file, referenceData) =>
-    createDeliveryOperation(delivery, signatureFileName, file, referenceData),
+/** Makes a failed entry, and those that failed because of it, pending. Rejects on a failed write. */
+export function retryQueueEntry(entryId: string): AppThunk<Promise<void>> {
+  return resendFailedEntry(entryId, entry => entry);
+}
+
+/** As retryQueueEntry, for a delivery that the employee signed before being terminated. */
+export function recordBeforeTermination(entryId: string): AppThunk<Promise<void>> {
+  return resendFailedEntry(entryId, entry =>
+    entry.kind === 'delivery'
+      ? { ...entry, input: { ...entry.input, isBeforeTermination: true } }
+      : entry,
   );
 }
 
-/** Queues one entry per return. Resolves once all are durably stored; on rejection none is queued. */
-export function enqueueReturns(options: {
-  employeeId: string;
-  inputs: ReturnInput[];
-}): AppThunk<Promise<void>> {
-  return enqueueOperations(options.employeeId, options.inputs, createReturnOperation);
-}
-
-/** Makes a failed entry, and those that failed because of it, pending. Rejects on a failed write. */
-export function retryQueueEntry(entryId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { session }) => {
-    const entry = selectQueueEntry(getState(), entryId);
-    if (session === null || entry?.state.status !== 'failed') {
-      return;
+/**
+ * Waits briefly for the entry to be sent, and not at all while offline. Resolves to its failure,
+ * or to null when it is stored or still queued.
+ */
+export function waitForEntryFailure(entryId: string): AppThunk<Promise<QueueFailure | null>> {
+  return async (_dispatch, getState, { session }) => {
+    if (session !== null && !getState().connection.isOffline) {
+      await new Promise<void>(resolve => {
+        const timer = setTimeout(resolve, OUTCOME_TIMEOUT_MS);
+        session.syncEngine.synchronize().then(() => {
+          clearTimeout(timer);
+          resolve();
+        });
+      });
     }
-    const dependents = findDependentEntries(entry, selectAllQueueEntries(getState())).filter(
-      ({ state }) => state.status === 'failed' && state.failure.reason === 'dependencyFailed',
-    );
-    for (const failedEntry of [entry, ...dependents]) {
-      const pendingEntry = { ...failedEntry, state: PENDING_STATE };
-      await session.queueStorage.saveEntry(pendingEntry);
-      if (session.signal.aborted) {
-        return;
-      }
-      dispatch(entryUpdated(pendingEntry));
-    }
-    session.syncEngine.synchronize();
+    const state = selectQueueEntry(getState(), entryId)?.state;
+    return state?.status === 'failed' ? state.failure : null;
   };
 }
 

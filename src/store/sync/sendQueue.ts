@@ -1,5 +1,6 @@
 import {
   findDependentEntries,
+  getRecordId,
   type QueueEntry,
   type QueueEntryState,
   type QueueFailure,
@@ -19,7 +20,8 @@ async function postEntry(
   entry: QueueEntry,
   { dispatch, services }: SyncContext,
 ): Promise<{ id: string }> {
-  const { createDelivery, createSignedDelivery, createReturn } = api.endpoints;
+  const { createDelivery, createSignedDelivery, createReturn, createEmployee, uploadSignature } =
+    api.endpoints;
   const { companyId } = entry;
   switch (entry.kind) {
     case 'delivery': {
@@ -38,6 +40,20 @@ async function postEntry(
     case 'return': {
       const request = { companyId, returnInput: entry.input };
       return dispatch(createReturn.initiate(request, UNTRACKED)).unwrap();
+    }
+    case 'signature': {
+      const body = await services.fileUploader.createMultipartBody({
+        jsonPartName: 'confirmation',
+        json: entry.input,
+        filePartName: 'signature',
+        fileName: entry.signatureFileName,
+      });
+      const request = { companyId, deliveryId: entry.deliveryId, body };
+      return dispatch(uploadSignature.initiate(request, UNTRACKED)).unwrap();
+    }
+    case 'employee': {
+      const request = { companyId, employeeInput: entry.input };
+      return dispatch(createEmployee.initiate(request, UNTRACKED)).unwrap();
     }
   }
 }
@@ -66,7 +82,8 @@ async function resolveFailure(
     return { reason: 'unreadableSignature' };
   }
   if (isRefusal(error) && error.status !== 401) {
-    return { reason: 'refused', code: error.code, message: error.message };
+    const { code, message, fields, recovery } = error;
+    return { reason: 'refused', code, message, fields, recovery };
   }
   if (isApiError(error) && error.status === 500 && entry.state.status === 'pending') {
     // During an outage this rejects, and the 500 is not attributed to the entry.
@@ -84,7 +101,7 @@ async function sendEntry(entry: QueueEntry, context: SyncContext): Promise<void>
   try {
     const record = await postEntry(entry, context);
     // Only the API echoes the id. Any other successful reply is not an acknowledgement.
-    if (record?.id !== entry.id) {
+    if (record?.id !== getRecordId(entry)) {
       throw OFFLINE_ERROR;
     }
   } catch (error) {
