@@ -1792,7 +1792,7 @@ components:
       additionalProperties: false
       properties:
         notificationIds: { type: array, items: { $ref: '#/components/schemas/Id' }, minItems: 1, maxItems: 200, description: 'Omit it to mark all.' }
-    LiveEventType: { type: string, enum: [company_changed, notifications_changed] }
+    LiveEventType: { type: string, enum: [company_changed, notifications_changed, heartbeat] }
     LiveEvent:
       type: object
       description: A message of the WebSocket at /events. It says only what to refetch.
