@@ -19,10 +19,14 @@ export type StaffTabParams = {
   More: undefined;
 };
 
-export type StaffStackParams = {
-  Tabs: NavigatorScreenParams<StaffTabParams> | undefined;
+/** The routes that both the staff and the employee navigator have. */
+export type SharedStackParams = {
   CompanyPicker: undefined;
   CompanyForm: { companyId: string } | undefined;
+};
+
+export type StaffStackParams = SharedStackParams & {
+  Tabs: NavigatorScreenParams<StaffTabParams> | undefined;
   Settings: undefined;
   DueLines: { filter: 'overdue' | 'dueWithin30Days' };
   PendingDeliveries: undefined;
@@ -34,6 +38,17 @@ export type StaffStackParams = {
   Signature: SignatureRequest;
   PpeItemDetail: { ppeItemId: string };
   PpeItemForm: { ppeItemId: string } | undefined;
+};
+
+export type EmployeeTabParams = {
+  MyPpe: undefined;
+  MyHistory: undefined;
+  MySettings: undefined;
+};
+
+export type EmployeeStackParams = SharedStackParams & {
+  EmployeeTabs: NavigatorScreenParams<EmployeeTabParams> | undefined;
+  MyDelivery: { deliveryId: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<
@@ -51,11 +66,21 @@ export type StaffTabProps<Name extends keyof StaffTabParams> = CompositeScreenPr
   StackScreenProps<StaffStackParams>
 >;
 
+export type EmployeeScreenProps<Name extends keyof EmployeeStackParams> = StackScreenProps<
+  EmployeeStackParams,
+  Name
+>;
+
+export type EmployeeTabProps<Name extends keyof EmployeeTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<EmployeeTabParams, Name>,
+  StackScreenProps<EmployeeStackParams>
+>;
+
 declare global {
   // React Navigation reads the default type of useNavigation from this namespace.
   // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends StaffStackParams {}
+    interface RootParamList extends StaffStackParams, EmployeeStackParams {}
   }
 }

@@ -1,11 +1,11 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '../services/AppServices';
 import { api } from './api/api';
 import { createRootReducer } from './rootReducer';
 import { restoreSession } from './session/authThunks';
-import { scopeSelected } from './slices/activeScope';
+import { employeeScopeSelected, scopeSelected } from './slices/activeScope';
 import { connectionChanged } from './slices/connection';
 import type { StoreContext } from './types';
 
@@ -23,7 +23,7 @@ export function createAppStore(services: AppServices) {
 
   const listener = createListenerMiddleware();
   listener.startListening({
-    actionCreator: scopeSelected,
+    matcher: isAnyOf(scopeSelected, employeeScopeSelected),
     effect: () => context.session?.syncEngine.synchronize(),
   });
   listener.startListening({

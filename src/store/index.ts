@@ -3,7 +3,7 @@ export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
 export type { AppDispatch, AppThunk, RootState } from './types';
 
 export { register, signIn, signOut } from './session/authThunks';
-export { scopeSelected } from './slices/activeScope';
+export { employeeScopeSelected, scopeSelected, type EmployeeScope } from './slices/activeScope';
 export type { AuthStatus } from './slices/auth';
 export {
   languageSelected,

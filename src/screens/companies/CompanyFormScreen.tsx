@@ -1,8 +1,15 @@
-import type { StaffScreenProps } from '../../navigation/types';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { SharedStackParams } from '../../navigation/types';
 import { CompanyCreator } from './CompanyCreator';
 import { CompanyEditor } from './CompanyEditor';
 
-export function CompanyFormScreen({ navigation, route }: StaffScreenProps<'CompanyForm'>) {
+export function CompanyFormScreen({
+  navigation,
+  route,
+}: {
+  route: RouteProp<SharedStackParams, 'CompanyForm'>;
+}) {
   return route.params ? (
     <CompanyEditor companyId={route.params.companyId} onBack={navigation.goBack} />
   ) : (

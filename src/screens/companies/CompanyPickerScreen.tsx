@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -15,24 +16,27 @@ import {
 import { isSameScope, type Scope } from '../../domain/snapshot';
 import type { Company } from '../../domain/types';
 import { useCompanies } from '../../hooks/useCompanies';
-import type { StaffScreenProps } from '../../navigation/types';
 import {
+  employeeScopeSelected,
   scopeSelected,
   selectActiveScope,
   selectCurrentUser,
+  selectEmployeeScope,
   useAppDispatch,
   useAppSelector,
+  type EmployeeScope,
 } from '../../store';
 import { CompanyCard } from './CompanyCard';
 
-export function CompanyPickerScreen({ navigation }: StaffScreenProps<'CompanyPicker'>) {
+export function CompanyPickerScreen() {
+  const navigation = useNavigation();
   const { t } = useTranslation('companies');
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectCurrentUser);
   const activeScope = useAppSelector(selectActiveScope);
+  const employeeScope = useAppSelector(selectEmployeeScope);
   const companies = useCompanies();
-  const staffCompanies = companies.items.filter(company => company.role !== 'employee');
-  const archivedCompanies = staffCompanies.filter(company => company.archived);
+  const archivedCompanies = companies.items.filter(company => company.archived);
   const createAction = user?.canCreateCompany
     ? {
         label: t('create'),
@@ -49,13 +53,23 @@ export function CompanyPickerScreen({ navigation }: StaffScreenProps<'CompanyPic
     }
   }
 
+  function selectMyPpe(scope: EmployeeScope) {
+    if (scope.employeeId === employeeScope?.employeeId) {
+      navigation.goBack();
+    } else {
+      dispatch(employeeScopeSelected(scope));
+    }
+  }
+
   function renderCompany(company: Company) {
     return (
       <CompanyCard
         key={company.id}
         company={company}
         activeScope={activeScope}
+        isMyPpeActive={company.id === employeeScope?.companyId}
         onSelect={selectScope}
+        onSelectMyPpe={selectMyPpe}
         onEdit={() => navigation.navigate('CompanyForm', { companyId: company.id })}
       />
     );
@@ -79,21 +93,22 @@ export function CompanyPickerScreen({ navigation }: StaffScreenProps<'CompanyPic
     );
   }
 
-  const header = activeScope ? (
-    <ScreenHeader title={t('picker.title')} onBack={navigation.goBack} />
-  ) : (
-    <TabHeader
-      overline={t('picker.greeting', { name: user?.name.split(' ')[0] })}
-      title={t('picker.title')}
-      action={
-        <IconButton
-          icon="cog-outline"
-          label={t('picker.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
-    />
-  );
+  const header =
+    activeScope || employeeScope ? (
+      <ScreenHeader title={t('picker.title')} onBack={navigation.goBack} />
+    ) : (
+      <TabHeader
+        overline={t('picker.greeting', { name: user?.name.split(' ')[0] })}
+        title={t('picker.title')}
+        action={
+          <IconButton
+            icon="cog-outline"
+            label={t('picker.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      />
+    );
 
   return (
     <Screen
@@ -101,12 +116,12 @@ export function CompanyPickerScreen({ navigation }: StaffScreenProps<'CompanyPic
       banner={<SyncBanner />}
       footer={
         createAction &&
-        staffCompanies.length > 0 && <Button {...createAction} variant="secondary" />
+        companies.items.length > 0 && <Button {...createAction} variant="secondary" />
       }
       onRefresh={companies.retry}
     >
-      {staffCompanies.length === 0 && renderEmptyContent()}
-      {staffCompanies.filter(company => !company.archived).map(renderCompany)}
+      {companies.items.length === 0 && renderEmptyContent()}
+      {companies.items.filter(company => !company.archived).map(renderCompany)}
       {archivedCompanies.length > 0 && (
         <SectionHeader title={t('archived')} detail={t('picker.readOnly')} />
       )}

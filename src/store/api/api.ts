@@ -55,6 +55,9 @@ export const api = generatedApi
       reviseDelivery: snapshotMutation,
       voidDelivery: snapshotMutation,
       voidReturn: snapshotMutation,
+      // A refusal also invalidates, so a changed revision is displayed again.
+      confirmDelivery: { invalidatesTags: ['History'] },
+      disputeDelivery: { invalidatesTags: ['History'] },
     },
   })
   .injectEndpoints({

@@ -25,4 +25,6 @@ export const {
   useReviseDeliveryMutation,
   useVoidDeliveryMutation,
   useVoidReturnMutation,
+  useConfirmDeliveryMutation,
+  useDisputeDeliveryMutation,
 } = api;

@@ -16,6 +16,9 @@ export const selectHasSessionExpired = (state: RootState) => state.auth.hasSessi
 export const selectLanguagePreference = (state: RootState) => state.preferences.language;
 export const selectThemePreference = (state: RootState) => state.preferences.theme;
 export const selectActiveScope = (state: RootState) => state.activeScope.scope;
+/** Set while the user acts as an employee. The active scope is then null. */
+export const selectEmployeeScope = (state: RootState) => state.activeScope.employeeScope;
+export const selectReferenceTime = (state: RootState) => state.snapshot.referenceTime;
 
 /** The preferred language, or by default the supported one closest to the device's. */
 export function selectLanguage(state: RootState, deviceLanguageTag: string) {
@@ -56,10 +59,7 @@ export const selectTimeZone = (state: RootState) =>
   selectActiveCompany(state)?.timeZone ?? DEVICE_TIME_ZONE;
 
 /** Today in the company's time zone. It changes at the company's midnight. */
-export const selectToday = createSelector(
-  [(state: RootState) => state.snapshot.referenceTime, selectTimeZone],
-  getCalendarDate,
-);
+export const selectToday = createSelector([selectReferenceTime, selectTimeZone], getCalendarDate);
 
 /** Returns the device's time corrected by the last known offset from the server's clock. */
 export function getCorrectedTime(state: RootState): number {

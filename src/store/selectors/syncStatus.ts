@@ -27,21 +27,18 @@ export function selectLoadState(state: RootState): SyncStatus['loadState'] {
   return selectSyncError(state) === null ? 'loading' : 'failed';
 }
 
+const selectLastSyncedAt = (state: RootState) =>
+  selectSnapshot(state) === null ? state.activeScope.employeeSyncedAt : state.snapshot.lastSyncedAt;
+
 export const selectSyncStatus = createSelector(
-  [
-    selectLoadState,
-    selectSyncError,
-    selectIsOffline,
-    (state: RootState) => state.snapshot.lastSyncedAt,
-    selectUnsentQueueEntries,
-  ],
+  [selectLoadState, selectSyncError, selectIsOffline, selectLastSyncedAt, selectUnsentQueueEntries],
   (loadState, error, isOffline, lastSyncedAt, entries): SyncStatus => {
     const failedCount = entries.filter(entry => entry.state.status === 'failed').length;
     return {
       loadState,
       error,
       isOffline,
-      lastSyncedAt: loadState === 'ready' ? lastSyncedAt : null,
+      lastSyncedAt,
       pendingCount: entries.length - failedCount,
       failedCount,
     };

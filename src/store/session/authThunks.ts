@@ -1,6 +1,13 @@
-import type { LoginInput, RegistrationInput, TokenPair, User } from '../../domain/types';
+import type {
+  CompanyList,
+  LoginInput,
+  RegistrationInput,
+  TokenPair,
+  User,
+} from '../../domain/types';
 import { api } from '../api/api';
 import { sendRequest } from '../api/requests';
+import { employeeScopeSelected } from '../slices/activeScope';
 import { signedOut } from '../slices/auth';
 import { createUserStorage } from '../storage/userStorage';
 import type { AppThunk } from '../types';
@@ -28,6 +35,20 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
+/** Selects the employee scope of a user whose only membership is as an employee. */
+function selectSoleEmployeeScope({ accessToken }: TokenPair): AppThunk<Promise<void>> {
+  return async dispatch => {
+    // After a failed request the company picker opens, which offers the same scope.
+    const { data } = await dispatch(
+      sendRequest<CompanyList>({ url: '/companies', params: { limit: 2 } }, { accessToken }),
+    );
+    const company = data?.items.length === 1 ? data.items[0] : undefined;
+    if (company?.role === 'employee' && company.employeeId !== null) {
+      dispatch(employeeScopeSelected({ companyId: company.id, employeeId: company.employeeId }));
+    }
+  };
+}
+
 function signInWithTokens(tokens: TokenPair): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     const { data: user, error } = await dispatch(
@@ -42,6 +63,7 @@ function signInWithTokens(tokens: TokenPair): AppThunk<Promise<void>> {
     await userStorage.clearUser();
     await context.services.tokenStore.saveTokens(tokens);
     await userStorage.saveUser(user);
+    await dispatch(selectSoleEmployeeScope(tokens));
     await dispatch(startSession(user, tokens));
   };
 }

@@ -4,8 +4,8 @@ import { api, MAX_PAGE_SIZE } from '../api/api';
 import { isApiError, OFFLINE_ERROR } from '../api/requestError';
 import { selectAllQueueEntries } from '../selectors/queue';
 import { selectActiveScope, selectSnapshot } from '../selectors/scope';
-import { membershipLost } from '../slices/activeScope';
 import { snapshotPulled } from '../slices/snapshot';
+import { dropCompanyData } from './dropCompanyData';
 import { deleteStoredEntries } from './entryPersistence';
 import type { SyncContext } from './syncContext';
 
@@ -24,9 +24,7 @@ async function fetchPages(scope: Scope, context: SyncContext): Promise<SnapshotP
       return null;
     }
     if (isApiError(error) && error.status === 403) {
-      dispatch(membershipLost());
-      dispatch(api.util.resetApiState());
-      await context.snapshotStorage.clearSnapshot();
+      await dropCompanyData(context);
       return null;
     }
     if (typeof page?.cursor !== 'string') {

@@ -11,6 +11,7 @@ import { createUserStorage } from '../storage/userStorage';
 import type { AppDispatch } from '../types';
 import { createDateTimer } from './dateTimer';
 import { pullSnapshot } from './pullSnapshot';
+import { refreshEmployeeScope } from './refreshEmployeeScope';
 import { sendQueue } from './sendQueue';
 import type { SyncContext } from './syncContext';
 
@@ -80,6 +81,7 @@ export function createSyncEngine(sessionContext: SyncContext): SyncEngine {
       await reloadUser(context);
       isUserStale = false;
     }
+    await refreshEmployeeScope(context);
   }
 
   async function runPass(): Promise<void> {

@@ -8,6 +8,7 @@ import { dashboard } from './dashboard';
 import { deliveries } from './deliveries';
 import { domain } from './domain';
 import { employees } from './employees';
+import { myPpe } from './myPpe';
 import { ppeFile } from './ppeFile';
 import { returns } from './returns';
 import { settings } from './settings';
@@ -24,6 +25,7 @@ export const en = {
   deliveries,
   domain,
   employees,
+  myPpe,
   ppeFile,
   returns,
   settings,

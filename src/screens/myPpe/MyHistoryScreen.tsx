@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryList } from '../../components/ppeFile/HistoryList';
+import { ReturnDetailSheet } from '../../components/ppeFile/ReturnDetailSheet';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { Screen, TabHeader } from '../../components/ui';
+import { useRefresh } from '../../hooks/useRefresh';
+import type { EmployeeTabProps } from '../../navigation/types';
+import { LoadingState } from './LoadingState';
+import { useMyRecord } from './useMyRecord';
+import { useMyTimeline } from './useMyTimeline';
+
+export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
+  const { t } = useTranslation('myPpe');
+  const { record, error, refetch } = useMyRecord();
+  const timeline = useMyTimeline();
+  const { onRefresh } = useRefresh();
+  const [returnId, setReturnId] = useState<string>();
+  const company = record?.company;
+  const ppeReturn = timeline.items.find(({ id }) => id === returnId)?.ppeReturn;
+
+  return (
+    <Screen
+      header={<TabHeader overline={company?.name} title={t('tabs.history')} />}
+      banner={<SyncBanner />}
+      scrollable={company === undefined}
+    >
+      {company ? (
+        <HistoryList
+          history={timeline}
+          timeZone={company.timeZone}
+          onEntryPress={({ id, delivery }) =>
+            delivery
+              ? navigation.navigate('MyDelivery', { deliveryId: delivery.id })
+              : setReturnId(id)
+          }
+          onRefresh={onRefresh}
+        />
+      ) : (
+        <LoadingState error={error} onRetry={refetch} />
+      )}
+      {company && ppeReturn && (
+        <ReturnDetailSheet
+          ppeReturn={ppeReturn}
+          timeZone={company.timeZone}
+          onClose={() => setReturnId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
