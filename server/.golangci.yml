@@ -55,6 +55,7 @@ linters:
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/dailyjob, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/liveupdate, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
         layer-2:
           files:
@@ -77,6 +78,7 @@ linters:
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/dailyjob, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/liveupdate, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
         layer-3:
           files:
@@ -95,6 +97,7 @@ linters:
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/dailyjob, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/liveupdate, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
         layer-4:
           files:
@@ -105,6 +108,7 @@ linters:
             - '**/internal/importer/**'
             - '**/internal/privacy/**'
             - '**/internal/dailyjob/**'
+            - '**/internal/liveupdate/**'
           deny:
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
 

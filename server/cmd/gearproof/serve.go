@@ -19,6 +19,7 @@ import (
 	"gearproof/server/internal/filestore"
 	"gearproof/server/internal/httpapi"
 	"gearproof/server/internal/mail"
+	"gearproof/server/internal/notification"
 )
 
 const cleanupInterval = time.Hour
@@ -82,10 +83,11 @@ func openListener(settings config.Server) (net.Listener, error) {
 	return tls.Listen("tcp", settings.HTTPAddr, &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12})
 }
 
-// runCleanup deletes expired account rows periodically until ctx is cancelled.
+// runCleanup deletes expired account rows and notifications periodically until ctx is cancelled.
 func runCleanup(ctx context.Context, db *gorm.DB) {
 	for ticks := time.Tick(cleanupInterval); ; {
-		if err := account.DeleteExpiredRows(ctx, db, time.Now()); err != nil && ctx.Err() == nil {
+		err := errors.Join(account.DeleteExpiredRows(ctx, db, time.Now()), notification.DeleteExpiredRows(ctx, db, time.Now()))
+		if err != nil && ctx.Err() == nil {
 			slog.Error("delete expired rows", "error", err)
 		}
 		select {

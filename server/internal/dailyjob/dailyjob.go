@@ -1,4 +1,5 @@
-// Package dailyjob applies scheduled status changes and recomputes alerts, once a day per company.
+// Package dailyjob applies scheduled status changes, recomputes alerts and notifies staff of them,
+// once a day per company.
 package dailyjob
 
 import (
@@ -11,7 +12,6 @@ import (
 	"github.com/robfig/cron/v3"
 	"gorm.io/gorm"
 
-	"gearproof/server/internal/alert"
 	"gearproof/server/internal/auditlog"
 	"gearproof/server/internal/civil"
 	"gearproof/server/internal/database"
@@ -125,5 +125,5 @@ func (s *Service) runCompany(ctx context.Context, companyID string) error {
 	if err := employees.ApplyScheduledStatusChanges(ctx, companyID); err != nil {
 		return err
 	}
-	return auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, model.NewSystemActor(companyID), alert.RecomputeCompany)
+	return auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, model.NewSystemActor(companyID), updateAlerts)
 }

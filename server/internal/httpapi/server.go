@@ -104,9 +104,9 @@ func NewApp(dependencies Dependencies) (*fiber.App, error) {
 		newRequestLogger(dependencies.Logger),
 		recover.New(recover.Config{EnableStackTrace: true}),
 		prepareRequest,
-		newAuthenticator(spec, server.accounts),
-		validateRequest,
 	)
+	registerEvents(app, server.accounts, dependencies)
+	app.Use(newAuthenticator(spec, server.accounts), validateRequest)
 	RegisterHandlers(app, server)
 	return app, nil
 }
