@@ -53,6 +53,7 @@ function describeStack({ databaseUrl, stateDirectory, ports }: StackOptions): St
     serverEnv: {
       DATABASE_URL: databaseUrl,
       HTTP_ADDR: `${LOOPBACK_HOST}:${ports.api}`,
+      PUBLIC_URL: apiUrl,
       JWT_SECRET: loadJwtSecret(stateDirectory),
       FILES_DIR: filesDirectory,
       SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,

@@ -16,13 +16,19 @@ import (
 	"gearproof/server/internal/config"
 	"gearproof/server/internal/dailyjob"
 	"gearproof/server/internal/database"
+	"gearproof/server/internal/delivery"
 	"gearproof/server/internal/filestore"
 	"gearproof/server/internal/httpapi"
 	"gearproof/server/internal/mail"
 	"gearproof/server/internal/notification"
 )
 
-const cleanupInterval = time.Hour
+const (
+	rowCleanupInterval  = time.Hour
+	fileCleanupInterval = 24 * time.Hour
+	// minUnreferencedFileAge far exceeds the time between writing a file and committing its row.
+	minUnreferencedFileAge = time.Hour
+)
 
 func serve(ctx context.Context, arguments []string) error {
 	settings, err := config.LoadServer()
@@ -61,11 +67,21 @@ func runServer(ctx context.Context, settings config.Server, db *gorm.DB) error {
 	workers.Go(func() { mail.Worker{DB: db, Clock: time.Now, Send: sendMail}.Run(ctx) })
 	dailyJob := dailyjob.Service{DB: db, Clock: time.Now}
 	workers.Go(func() { dailyJob.RunScheduler(ctx) })
-	workers.Go(func() { runCleanup(ctx, db) })
+	workers.Go(func() {
+		runPeriodically(ctx, "delete expired rows", rowCleanupInterval, func() error {
+			return errors.Join(account.DeleteExpiredRows(ctx, db, time.Now()), notification.DeleteExpiredRows(ctx, db, time.Now()))
+		})
+	})
+	deliveries := delivery.Service{DB: db, Clock: time.Now, Files: files}
+	workers.Go(func() {
+		runPeriodically(ctx, "delete unreferenced files", fileCleanupInterval,
+			func() error { return deliveries.DeleteUnreferencedFiles(ctx, time.Now().Add(-minUnreferencedFileAge)) })
+	})
 
 	slog.Info("listening", "address", listener.Addr().String(), "tls", settings.TLSCertFile != "")
 	return httpapi.Serve(ctx, listener, httpapi.Dependencies{
 		DB: db, Clock: time.Now, Files: files, Logger: slog.Default(), TrustedProxies: settings.TrustedProxies,
+		PublicURL: settings.PublicURL,
 		Account: account.Settings{
 			Secret: []byte(settings.JWTSecret), BcryptCost: account.DefaultBcryptCost, SignupEnabled: settings.SignupEnabled,
 		},
@@ -83,12 +99,11 @@ func openListener(settings config.Server) (net.Listener, error) {
 	return tls.Listen("tcp", settings.HTTPAddr, &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12})
 }
 
-// runCleanup deletes expired account rows and notifications periodically until ctx is cancelled.
-func runCleanup(ctx context.Context, db *gorm.DB) {
-	for ticks := time.Tick(cleanupInterval); ; {
-		err := errors.Join(account.DeleteExpiredRows(ctx, db, time.Now()), notification.DeleteExpiredRows(ctx, db, time.Now()))
-		if err != nil && ctx.Err() == nil {
-			slog.Error("delete expired rows", "error", err)
+// runPeriodically runs task at once and after each interval, until ctx is cancelled.
+func runPeriodically(ctx context.Context, taskName string, interval time.Duration, task func() error) {
+	for ticks := time.Tick(interval); ; {
+		if err := task(); err != nil && ctx.Err() == nil {
+			slog.Error(taskName, "error", err)
 		}
 		select {
 		case <-ctx.Done():

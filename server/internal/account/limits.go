@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"net/netip"
 	"time"
 
 	"gearproof/server/internal/model"
@@ -13,12 +12,11 @@ const (
 	failureWindow = 15 * time.Minute
 	// maxFailureCountPerNetwork leaves room for the typing errors of 200 workers behind one address.
 	maxFailureCountPerNetwork = 1000
-	ipv6NetworkBitCount       = 64
 )
 
 // getLoginLimits stops one network long before it could lock the account for its owner elsewhere.
 func getLoginLimits(client model.Client, email string) []throttle.Limit {
-	network := getNetwork(client)
+	network := client.GetNetwork()
 	return []throttle.Limit{
 		{Key: "login " + email + " " + network, MaxCount: 10, Window: failureWindow},
 		{Key: "login network " + network, MaxCount: maxFailureCountPerNetwork, Window: failureWindow},
@@ -27,23 +25,14 @@ func getLoginLimits(client model.Client, email string) []throttle.Limit {
 }
 
 func getCodeGuessLimits(client model.Client) []throttle.Limit {
-	return []throttle.Limit{{Key: "code guess " + getNetwork(client), MaxCount: maxFailureCountPerNetwork, Window: failureWindow}}
+	return []throttle.Limit{{Key: "code guess " + client.GetNetwork(), MaxCount: maxFailureCountPerNetwork, Window: failureWindow}}
 }
 
 func getCodeRequestLimits(client model.Client, email string) []throttle.Limit {
 	return []throttle.Limit{
 		{Key: "code request " + email, MaxCount: 5, Window: time.Hour},
-		{Key: "code request network " + getNetwork(client), MaxCount: 300, Window: time.Hour},
+		{Key: "code request network " + client.GetNetwork(), MaxCount: 300, Window: time.Hour},
 	}
-}
-
-// getNetwork groups IPv6 addresses by prefix, since one subscriber controls a whole /64.
-func getNetwork(client model.Client) string {
-	address, err := netip.ParseAddr(client.IPAddress)
-	if err != nil || address.Unmap().Is4() {
-		return client.IPAddress
-	}
-	return netip.PrefixFrom(address, ipv6NetworkBitCount).Masked().String()
 }
 
 // runThrottled runs attempt unless a limit is exceeded. Only a failed attempt stays counted.

@@ -22,6 +22,9 @@ import (
 	"gearproof/server/internal/model"
 )
 
+// PublicURL is the origin of the links that a Server issues.
+const PublicURL = "https://gearproof.example"
+
 // StartTime is the time of a new Server: 12:00 on 1 March 2027 in São Paulo.
 var StartTime = time.Date(2027, time.March, 1, 15, 0, 0, 0, time.UTC)
 
@@ -68,8 +71,9 @@ func NewSerialServer(t *testing.T, options ...func(*httpapi.Dependencies)) *Serv
 
 	dependencies := httpapi.Dependencies{
 		DB: sharedDB, Clock: server.Clock, Files: server.Files,
-		Logger:  slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Account: account.Settings{Secret: []byte("0123456789abcdef0123456789abcdef"), BcryptCost: bcrypt.MinCost, SignupEnabled: true},
+		Logger:    slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Account:   account.Settings{Secret: []byte("0123456789abcdef0123456789abcdef"), BcryptCost: bcrypt.MinCost, SignupEnabled: true},
+		PublicURL: PublicURL,
 		// The remote address of Fiber's in-memory connection.
 		TrustedProxies: []string{"0.0.0.0"},
 	}

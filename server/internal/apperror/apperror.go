@@ -17,6 +17,8 @@ type Error struct {
 	Message Message
 	// Fields holds a message for each refused field, by dotted path such as lines.0.quantity.
 	Fields map[string]Message
+	// Recovery names a way in which the request can be sent again, or is empty.
+	Recovery string
 }
 
 // Error returns the code.

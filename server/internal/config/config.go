@@ -8,6 +8,7 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -24,6 +25,7 @@ type Server struct {
 	Database
 
 	HTTPAddr       string   `env:"HTTP_ADDR"       envDefault:"127.0.0.1:8080"`
+	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
 	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
 	FilesDir       string   `env:"FILES_DIR,notEmpty"`
 	SMTPURL        string   `env:"SMTP_URL,notEmpty"`
@@ -45,8 +47,10 @@ func LoadServer() (Server, error) {
 	if err != nil {
 		return settings, err
 	}
+	settings.PublicURL = strings.TrimSuffix(settings.PublicURL, "/")
 	return settings, errors.Join(
-		settings.validateSecret(), settings.validateTransport(), settings.validateProxies(), settings.validateMail())
+		settings.validateSecret(), settings.validateTransport(), settings.validateProxies(), settings.validateMail(),
+		settings.validatePublicURL())
 }
 
 // IsLoopbackHost reports whether host is localhost or a loopback address.
@@ -72,6 +76,18 @@ func (s Server) validateTransport() error {
 	}
 	if s.TLSCertFile == "" && len(s.TrustedProxies) == 0 && !IsLoopbackHost(host) {
 		return fmt.Errorf("HTTP_ADDR %q is not a loopback address: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES", s.HTTPAddr)
+	}
+	return nil
+}
+
+// validatePublicURL requires TLS outside loopback, because a confirmation link holds a secret.
+func (s Server) validatePublicURL() error {
+	parsed, err := url.Parse(s.PublicURL)
+	if err != nil || parsed.Hostname() == "" || s.PublicURL != parsed.Scheme+"://"+parsed.Host {
+		return errors.New("PUBLIC_URL must have the form https://host or https://host:port")
+	}
+	if parsed.Scheme != "https" && (parsed.Scheme != "http" || !IsLoopbackHost(parsed.Hostname())) {
+		return fmt.Errorf("PUBLIC_URL %q must use https unless its host is a loopback address", s.PublicURL)
 	}
 	return nil
 }

@@ -25,13 +25,17 @@ func TestLoadServer(t *testing.T) {
 		"short secret":            {environment{"JWT_SECRET": strings.Repeat("s", 31)}, "JWT_SECRET has 31 bytes"},
 		"proxy host name":         {environment{"TRUSTED_PROXIES": "proxy"}, "TRUSTED_PROXIES"},
 		"SMTP without port":       {environment{"SMTP_URL": "smtp://localhost"}, "SMTP_URL"},
+		"missing public URL":      {environment{"PUBLIC_URL": ""}, "PUBLIC_URL"},
+		"public URL with path":    {environment{"PUBLIC_URL": "https://example.com/api"}, "PUBLIC_URL must have the form"},
+		"public URL without TLS":  {environment{"PUBLIC_URL": "http://example.com"}, "must use https"},
+		"loopback public URL":     {environment{"PUBLIC_URL": "http://127.0.0.1:8080"}, ""},
 		"invalid sender":          {environment{"MAIL_FROM": "Gearproof"}, "MAIL_FROM"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			variables := environment{
 				"DATABASE_URL": "mysql://localhost/name", "JWT_SECRET": strings.Repeat("s", 32), "FILES_DIR": "files",
 				"SMTP_URL": "smtp://localhost:25", "MAIL_FROM": "Gearproof <mail@example.com>",
-				"HTTP_ADDR": "", "TLS_CERT_FILE": "", "TLS_KEY_FILE": "", "TRUSTED_PROXIES": "",
+				"HTTP_ADDR": "", "TLS_CERT_FILE": "", "TLS_KEY_FILE": "", "TRUSTED_PROXIES": "", "PUBLIC_URL": "https://example.com/",
 			}
 			maps.Copy(variables, testCase.overrides)
 			for key, value := range variables {

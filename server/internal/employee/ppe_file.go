@@ -22,8 +22,9 @@ type lineInUseRow struct {
 type unconfirmedLineRow struct {
 	apitypes.DeliveredItem
 
-	Delivery model.Delivery `gorm:"embedded;embeddedPrefix:delivery_"`
-	UserName string
+	Delivery            model.Delivery `gorm:"embedded;embeddedPrefix:delivery_"`
+	UserName            string
+	AcknowledgementText string
 }
 
 // GetPpeFile returns the current state of an employee. Staff, or that employee.
@@ -102,11 +103,14 @@ func findUnconfirmedLines(db *gorm.DB, companyID string, employeeIDs []string) (
 			delivery.delivered_at AS delivery_delivered_at, delivery.confirm_state AS delivery_confirm_state,
 			delivery.revision AS delivery_revision, delivery.dispute_note AS delivery_dispute_note,
 			delivery.acknowledgement_version AS delivery_acknowledgement_version,
-			delivery.by_user_id AS delivery_by_user_id, users.name AS user_name
+			delivery.by_user_id AS delivery_by_user_id, users.name AS user_name,
+			acknowledgement.text AS acknowledgement_text
 		FROM deliveries delivery FORCE INDEX (deliveries_confirmation)
 		STRAIGHT_JOIN users ON users.id = delivery.by_user_id
+		STRAIGHT_JOIN acknowledgements acknowledgement
+			ON acknowledgement.company_id = delivery.company_id AND acknowledgement.version = delivery.acknowledgement_version
 		STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_delivery)
-			ON line.company_id = delivery.company_id AND line.delivery_id = delivery.id
+			ON line.company_id = delivery.company_id AND line.delivery_id = delivery.id AND line.revision = delivery.revision
 		WHERE delivery.company_id = ? AND delivery.confirm_state IN ('pending', 'disputed')
 			AND delivery.employee_id IN ? AND delivery.voided_at IS NULL
 		ORDER BY delivery.delivered_at, delivery.id, line.line_index`, companyID, employeeIDs).Scan(&rows).Error
@@ -123,8 +127,8 @@ func addUnconfirmedLine(file *apitypes.PpeFile, line unconfirmedLineRow) {
 		deliveries = append(deliveries, apitypes.UnconfirmedDelivery{
 			ID: delivery.ID, DeliveredAt: delivery.DeliveredAt, ConfirmState: delivery.ConfirmState,
 			Revision: delivery.Revision, DisputeNote: delivery.DisputeNote,
-			AcknowledgementVersion: delivery.AcknowledgementVersion,
-			RecordedBy:             apitypes.UserReference{ID: delivery.ByUserID, Name: line.UserName},
+			AcknowledgementVersion: delivery.AcknowledgementVersion, AcknowledgementText: line.AcknowledgementText,
+			RecordedBy: apitypes.UserReference{ID: delivery.ByUserID, Name: line.UserName},
 		})
 	}
 	last := &deliveries[len(deliveries)-1]

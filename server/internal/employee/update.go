@@ -57,7 +57,7 @@ func describeChanges(before, after model.Employee) map[string]any {
 		"name":           before.Name != after.Name,
 		"registrationNo": before.RegistrationNo != after.RegistrationNo,
 		"jobTitle":       before.JobTitle != after.JobTitle,
-		"phone":          !areValuesEqual(before.Phone, after.Phone),
+		"phone":          !model.AreValuesEqual(before.Phone, after.Phone),
 	} {
 		if isChanged {
 			changes[field] = "changed"
@@ -66,14 +66,10 @@ func describeChanges(before, after model.Employee) map[string]any {
 	if before.UnitID != after.UnitID {
 		changes["unitId"] = auditlog.Change{Before: before.UnitID, After: after.UnitID}
 	}
-	if !areValuesEqual(before.HireDate, after.HireDate) {
+	if !model.AreValuesEqual(before.HireDate, after.HireDate) {
 		changes["hireDate"] = auditlog.Change{Before: before.HireDate, After: after.HireDate}
 	}
 	return changes
-}
-
-func areValuesEqual[V comparable](left, right *V) bool {
-	return left == right || (left != nil && right != nil && *left == *right)
 }
 
 func recordAssignmentChange(tx *auditlog.Transaction, before, after model.Employee) error {

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
+	"time"
 
 	"gearproof/server/internal/model"
 )
@@ -25,13 +26,15 @@ func Open(directory string) (*Store, error) {
 
 // WriteFile stores content and returns its SHA-256 in hexadecimal. The file is durable on
 // return, so call it before the transaction that refers to it. Equal content is stored once.
+// The periodic cleanup deletes every file that its query for references does not return.
 func (s *Store) WriteFile(companyID string, content []byte) (string, error) {
 	hash := model.HashBytes(content)
 	path := s.getPath(companyID, hash)
 	if err := os.MkdirAll(filepath.Dir(path), 0o700); err != nil {
 		return "", fmt.Errorf("create directory of file %s: %w", hash, err)
 	}
-	if _, err := os.Stat(path); err != nil {
+	// A new modification time keeps an existing file out of ListFiles while it is about to be used.
+	if err := os.Chtimes(path, time.Time{}, time.Now()); err != nil {
 		if err := writeAtomically(path, content); err != nil {
 			return "", fmt.Errorf("write file %s: %w", hash, err)
 		}
@@ -53,6 +56,14 @@ func (s *Store) ReadFile(companyID, hash string) ([]byte, error) {
 		return nil, fmt.Errorf("read file %s: %w", hash, err)
 	}
 	return content, nil
+}
+
+// CheckExists returns an error unless the file with hash is stored.
+func (s *Store) CheckExists(companyID, hash string) error {
+	if _, err := os.Stat(s.getPath(companyID, hash)); err != nil {
+		return fmt.Errorf("find file %s: %w", hash, err)
+	}
+	return nil
 }
 
 // CheckWritable returns an error when no file can be created in the store.

@@ -29,6 +29,9 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 			}
 			body.Fields = &fields
 		}
+		if refusal.Recovery != "" {
+			body.Recovery = new(apitypes.APIErrorRecovery(refusal.Recovery))
+		}
 		return c.Status(refusal.Status).JSON(body)
 	}
 }

@@ -38,6 +38,8 @@ type Dependencies struct {
 	Logger         *slog.Logger
 	Account        account.Settings
 	TrustedProxies []string
+	// PublicURL is the origin at which people reach the server, without a trailing slash.
+	PublicURL string
 }
 
 // handlers implements ServerInterface, with one file per resource.
@@ -62,7 +64,7 @@ func newHandlers(dependencies Dependencies) *handlers {
 		companies:    company.Service{DB: db, Clock: clock, CodeKey: dependencies.Account.Secret},
 		employees:    employee.Service{DB: db, Clock: clock, CodeKey: dependencies.Account.Secret},
 		catalog:      catalog.Service{DB: db, Clock: clock},
-		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files},
+		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
 		alerts:       alert.Service{DB: db, Clock: clock},
 		inbox:        notification.Service{DB: db, Clock: clock},
 		snapshots:    snapshot.Service{DB: db, Clock: clock},

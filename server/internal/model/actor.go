@@ -1,15 +1,28 @@
 package model
 
 import (
+	"net/netip"
+
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/apperror"
 )
+
+const ipv6NetworkBitCount = 64
 
 // Client describes the sender of a request, authenticated or not.
 type Client struct {
 	IPAddress string
 	Device    string
 	Locale    apitypes.Locale
+}
+
+// GetNetwork groups IPv6 addresses by prefix, since one subscriber controls a whole /64.
+func (c Client) GetNetwork() string {
+	address, err := netip.ParseAddr(c.IPAddress)
+	if err != nil || address.Unmap().Is4() {
+		return c.IPAddress
+	}
+	return netip.PrefixFrom(address, ipv6NetworkBitCount).Masked().String()
 }
 
 // Actor is the authenticated caller. Outside /companies/{companyId} only Client, UserID and
@@ -38,6 +51,11 @@ func (a Actor) IsStaff() bool {
 	return a.Role == apitypes.RoleAdmin || a.Role == apitypes.RoleTechnician
 }
 
+// IsEmployee reports whether the actor's account is linked to employeeID.
+func (a Actor) IsEmployee(employeeID string) bool {
+	return AreValuesEqual(a.EmployeeID, &employeeID)
+}
+
 // RequireAdmin returns a 403 error unless the actor is an admin.
 func (a Actor) RequireAdmin() error {
 	if a.Role != apitypes.RoleAdmin {
@@ -56,7 +74,7 @@ func (a Actor) RequireStaff() error {
 
 // RequireEmployeeAccess returns a 403 error unless the actor is staff or is linked to employeeID.
 func (a Actor) RequireEmployeeAccess(employeeID string) error {
-	if a.EmployeeID != nil && *a.EmployeeID == employeeID {
+	if a.IsEmployee(employeeID) {
 		return nil
 	}
 	return a.RequireStaff()

@@ -25,3 +25,8 @@ func NormalizeTime(instant time.Time) time.Time {
 func NewID() string {
 	return uuid.Must(uuid.NewV7()).String()
 }
+
+// AreValuesEqual reports whether left and right are both nil or point to equal values.
+func AreValuesEqual[V comparable](left, right *V) bool {
+	return left == right || (left != nil && right != nil && *left == *right)
+}
