@@ -1,4 +1,4 @@
-// Package delivery records deliveries, replacements and returns, and voids them.
+// Package delivery records deliveries, replacements and returns, and confirms, revises and voids them.
 package delivery
 
 import (
@@ -14,6 +14,7 @@ import (
 	"gearproof/server/internal/auditlog"
 	"gearproof/server/internal/filestore"
 	"gearproof/server/internal/model"
+	"gearproof/server/internal/notification"
 )
 
 // Service reads and writes deliveries and returns.
@@ -21,6 +22,8 @@ type Service struct {
 	DB    *gorm.DB
 	Clock model.Clock
 	Files *filestore.Store
+	// PublicURL is the origin of confirmation links, without a trailing slash.
+	PublicURL string
 }
 
 // createRequest is a delivery input whose signature is already in the file store.
@@ -29,16 +32,6 @@ type createRequest struct {
 
 	requestHash   string
 	signatureHash *string
-}
-
-// deliveryContext is what a new delivery needs besides its items, read in one round trip.
-type deliveryContext struct {
-	model.Employee
-
-	UnitName            string
-	AcknowledgementText *string
-	// StoredRequestHash is set when the id of the delivery is already stored.
-	StoredRequestHash *string
 }
 
 // CreateDelivery records a delivery, and the returns of the lines that it replaces. signature is
@@ -54,19 +47,29 @@ func (s *Service) CreateDelivery(
 	if request.requestHash, err = model.HashRequest(input, model.HashBytes(signature)); err != nil {
 		return result, false, err
 	}
-	if request.signatureHash, err = s.storeSignature(actor.CompanyID, input.ConfirmMethod, signature); err != nil {
-		return result, false, err
+	if input.ConfirmMethod == apitypes.ConfirmMethodOnsite {
+		if request.signatureHash, err = s.storeSignature(actor.CompanyID, signature); err != nil {
+			return result, false, err
+		}
+	} else if signature != nil {
+		return result, false, apperror.InvalidField("signature", "signature_unexpected")
 	}
 	err = auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, actor, func(tx *auditlog.Transaction) error {
 		if request.AcknowledgementVersion == nil {
 			request.AcknowledgementVersion = &tx.Company.AcknowledgementVersion
 		}
-		current, err := loadDeliveryContext(tx, request)
+		current, err := loadDeliveryContext(tx, model.Delivery{
+			ID: request.ID, EmployeeID: request.EmployeeID, DeliveredAt: model.NormalizeTime(request.DeliveredAt),
+			AcknowledgementVersion: *request.AcknowledgementVersion,
+		})
 		if err != nil {
 			return err
 		}
 		if current.StoredRequestHash != nil {
 			return model.CheckRequestHash(current.StoredRequestHash, request.requestHash)
+		}
+		if err := s.checkSignatureStored(tx, request.signatureHash); err != nil {
+			return err
 		}
 		isCreated = true
 		result, err = recordDelivery(tx, request, current)
@@ -78,75 +81,35 @@ func (s *Service) CreateDelivery(
 	return result, isCreated, err
 }
 
-func (s *Service) storeSignature(companyID string, method apitypes.ConfirmMethod, upload []byte) (*string, error) {
-	switch {
-	case method == apitypes.ConfirmMethodOnline && upload == nil:
-		return nil, nil
-	case method == apitypes.ConfirmMethodOnline:
-		return nil, apperror.InvalidField("signature", "signature_unexpected")
-	case len(upload) == 0:
-		return nil, apperror.InvalidField("signature", "signature_blank")
-	}
-	signature, err := normalizeSignature(upload)
-	if err != nil {
-		return nil, err
-	}
-	hash, err := s.Files.WriteFile(companyID, signature)
-	if err != nil {
-		return nil, fmt.Errorf("store signature: %w", err)
-	}
-	return &hash, nil
-}
-
-func loadDeliveryContext(tx *auditlog.Transaction, request createRequest) (deliveryContext, error) {
-	var current deliveryContext
-	// The outer joins keep the row, and with it StoredRequestHash, when the employee does not exist.
-	err := tx.DB.Raw(`SELECT employee.company_id, employee.id, employee.job_title, employee.status, employee.last_sizes,
-			unit.name AS unit_name, acknowledgement.text AS acknowledgement_text,
-			delivery.request_hash AS stored_request_hash
-		FROM companies company
-		LEFT JOIN employees employee ON employee.company_id = company.id AND employee.id = ?
-		LEFT JOIN units unit ON unit.company_id = company.id AND unit.id = employee.unit_id
-		LEFT JOIN acknowledgements acknowledgement ON acknowledgement.company_id = company.id AND acknowledgement.version = ?
-		LEFT JOIN deliveries delivery ON delivery.company_id = company.id AND delivery.id = ?
-		WHERE company.id = ?`,
-		request.EmployeeID, *request.AcknowledgementVersion, request.ID, tx.Company.ID).Scan(&current).Error
-	if err != nil {
-		return current, fmt.Errorf("read employee %s: %w", request.EmployeeID, err)
-	}
-	return current, nil
-}
-
 func recordDelivery(tx *auditlog.Transaction, request createRequest, current deliveryContext) (apitypes.Delivery, error) {
 	delivery, err := buildDelivery(tx, request, current)
 	if err != nil {
 		return apitypes.Delivery{}, err
 	}
-	changes, err := buildLineChanges(tx, delivery, current.Employee, request.Lines)
-	if err != nil {
-		return apitypes.Delivery{}, err
+	if current.Status == apitypes.EmployeeStatusTerminated {
+		isRequested := request.IsBeforeTermination != nil && *request.IsBeforeTermination
+		if err := checkBeforeTermination(tx, delivery, isRequested); err != nil {
+			return apitypes.Delivery{}, err
+		}
+		delivery.IsBeforeTermination = true
 	}
 	if err := tx.DB.Create(&delivery).Error; err != nil {
 		return apitypes.Delivery{}, fmt.Errorf("insert delivery: %w", err)
 	}
-	if err := changes.store(tx); err != nil {
-		return apitypes.Delivery{}, err
-	}
-	current.RecordSizes(changes.newLines)
-	if err := storeLastSizes(tx, &current.Employee); err != nil {
+	changes, err := storeLines(tx, delivery, current.Employee, request.Lines)
+	if err != nil {
 		return apitypes.Delivery{}, err
 	}
 	tx.Record(auditlog.Entry{
 		Action: "create", Entity: "delivery", EntityID: delivery.ID,
-		Rows: append(changes.getAuditRows(), delivery.GetAuditRow()),
-		Payload: map[string]any{
-			"employeeId": delivery.EmployeeID, "deliveredAt": delivery.DeliveredAt,
-			"confirmMethod": delivery.ConfirmMethod, "signatureHash": delivery.SignatureHash,
-			"acknowledgementVersion": delivery.AcknowledgementVersion,
-			"acknowledgementHash":    model.HashBytes([]byte(*current.AcknowledgementText)),
-			"lines":                  describeLines(changes.newLines),
-		},
+		Rows:    append(changes.getAuditRows(), delivery.GetAuditRow()),
+		Payload: describeDelivery(delivery, current, changes.newLines),
 	})
+	if delivery.ConfirmState == apitypes.ConfirmStatePending {
+		if err := notification.NotifyDeliveryPending(tx, delivery); err != nil {
+			return apitypes.Delivery{}, err
+		}
+	}
 	details := deliveryDetails{
 		lines: changes.newLines, returns: changes.newReturns, names: model.UserNames{tx.Actor.UserID: tx.Actor.UserName},
 		acknowledgementTexts: map[int]string{delivery.AcknowledgementVersion: *current.AcknowledgementText},
@@ -155,13 +118,10 @@ func recordDelivery(tx *auditlog.Transaction, request createRequest, current del
 }
 
 func buildDelivery(tx *auditlog.Transaction, request createRequest, current deliveryContext) (model.Delivery, error) {
+	if err := current.validate(); err != nil {
+		return model.Delivery{}, err
+	}
 	switch {
-	case current.ID == "":
-		return model.Delivery{}, apperror.InvalidField("employeeId", "employee_not_found")
-	case current.Status == apitypes.EmployeeStatusTerminated:
-		return model.Delivery{}, apperror.Unprocessable("employee_terminated")
-	case current.AcknowledgementText == nil:
-		return model.Delivery{}, apperror.InvalidField("acknowledgementVersion", "field_invalid")
 	case request.Lat == nil && request.Lng != nil:
 		return model.Delivery{}, apperror.InvalidField("lat", "field_required")
 	case request.Lat != nil && request.Lng == nil:
@@ -182,8 +142,7 @@ func buildDelivery(tx *auditlog.Transaction, request createRequest, current deli
 		return delivery, nil
 	}
 	signedAt, err := normalizeClientTime("signedAt", *cmp.Or(request.SignedAt, &tx.Now), tx.Now)
-	delivery.ConfirmState, delivery.ConfirmChannel = apitypes.ConfirmStateConfirmed, new(apitypes.ConfirmChannelSignature)
-	delivery.ConfirmedAt, delivery.SignatureHash = &signedAt, request.signatureHash
+	delivery.Confirm(apitypes.ConfirmChannelSignature, signedAt, request.signatureHash)
 	return delivery, err
 }
 

@@ -13,7 +13,22 @@ import (
 	"gearproof/server/internal/model"
 )
 
-// buildLineChanges builds the lines of a new delivery and closes the lines that they replace.
+// storeLines stores the lines of a new revision, their replacements and the employee's last sizes.
+func storeLines(
+	tx *auditlog.Transaction, delivery model.Delivery, employee model.Employee, inputs []apitypes.DeliveryLineInput,
+) (lineChanges, error) {
+	changes, err := buildLineChanges(tx, delivery, employee, inputs)
+	if err != nil {
+		return changes, err
+	}
+	if err := changes.store(tx); err != nil {
+		return changes, err
+	}
+	employee.RecordSizes(changes.newLines)
+	return changes, storeLastSizes(tx, &employee)
+}
+
+// buildLineChanges builds the lines of a new revision and closes the lines that they replace.
 func buildLineChanges(
 	tx *auditlog.Transaction, delivery model.Delivery, employee model.Employee, inputs []apitypes.DeliveryLineInput,
 ) (changes lineChanges, err error) {
@@ -42,7 +57,7 @@ func buildLineChanges(
 		if err != nil {
 			return changes, err
 		}
-		if lastSize, hasLastSize := employee.LastSizes[line.PpeItemID]; line.Size == nil && hasLastSize {
+		if lastSize, hasLastSize := employee.LastSizes[line.PpeItemID]; input.Size == nil && hasLastSize {
 			line.Size = &lastSize.Size
 		}
 		changes.newLines = append(changes.newLines, line)
@@ -72,7 +87,7 @@ func buildLine(
 			WithData(map[string]any{"ItemName": item.Name})
 	}
 	return model.DeliveryLine{
-		CompanyID: delivery.CompanyID, ID: input.ID, DeliveryID: delivery.ID, LineIndex: index,
+		CompanyID: delivery.CompanyID, ID: input.ID, DeliveryID: delivery.ID, Revision: delivery.Revision, LineIndex: index,
 		EmployeeID: delivery.EmployeeID, DeliveredAt: delivery.DeliveredAt, PpeItemID: item.ID, Category: item.Category,
 		ItemName:      *cmp.Or(model.TrimOptionalText(input.ItemName), &item.Name),
 		CertificateNo: strings.TrimSpace(*cmp.Or(input.CertificateNo, &item.CertificateNo)),

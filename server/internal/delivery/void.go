@@ -74,25 +74,30 @@ func (s *Service) VoidReturn(
 	return result, err
 }
 
-// storeVoidedDelivery also marks the lines and returns in details as voided.
-func storeVoidedDelivery(tx *auditlog.Transaction, delivery model.Delivery, details deliveryDetails) error {
+// voidContent voids the current lines and replacement returns of one delivery, in details and in
+// the database, and returns the audit rows of everything that changed.
+func voidContent(tx *auditlog.Transaction, details deliveryDetails, reason string) ([]model.AuditRow, error) {
 	for index, line := range details.lines {
 		if line.RemainingQuantity < line.Quantity {
-			return apperror.Unprocessable("delivery_has_returns")
+			return nil, apperror.Unprocessable("delivery_has_returns")
 		}
 		details.lines[index].State = model.LineStateVoided
 	}
 	for index := range details.returns {
-		if err := details.returns[index].Void(tx.Actor.UserID, tx.Now, *delivery.VoidReason); err != nil {
-			return err
+		if err := details.returns[index].Void(tx.Actor.UserID, tx.Now, reason); err != nil {
+			return nil, err
 		}
+	}
+	return storeVoidedRows(tx, details.returns, details.lines)
+}
+
+func storeVoidedDelivery(tx *auditlog.Transaction, delivery model.Delivery, details deliveryDetails) error {
+	rows, err := voidContent(tx, details, *delivery.VoidReason)
+	if err != nil {
+		return err
 	}
 	if err := tx.DB.Select(model.VoidColumns).Updates(&delivery).Error; err != nil {
 		return fmt.Errorf("void delivery %s: %w", delivery.ID, err)
-	}
-	rows, err := storeVoidedRows(tx, details.returns, details.lines)
-	if err != nil {
-		return err
 	}
 	tx.Record(auditlog.Entry{
 		Action: "void", Entity: "delivery", EntityID: delivery.ID, Rows: append(rows, delivery.GetAuditRow()),

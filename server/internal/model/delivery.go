@@ -6,8 +6,8 @@ import (
 	"gearproof/server/internal/apitypes"
 )
 
-// Delivery is one handover of PPE with one confirmation. UnitName and JobTitle are copies made
-// when it was recorded.
+// Delivery is one handover of PPE with one confirmation. UnitName and JobTitle are copies of
+// those that held at DeliveredAt.
 type Delivery struct {
 	Authorship
 
@@ -24,21 +24,42 @@ type Delivery struct {
 	ConfirmChannel *apitypes.ConfirmChannel
 	ConfirmedAt    *time.Time
 	// SignatureHash names the signature image in the file store.
-	SignatureHash          *string
-	DisputeNote            *string
+	SignatureHash *string
+	DisputeNote   *string
+	DisputedAt    *time.Time
+	// LinkIssuedByUserID is set when the delivery was confirmed through a link.
+	LinkIssuedByUserID     *string
+	IsBeforeTermination    bool
 	Revision               int
 	AcknowledgementVersion int
 	RequestHash            string
 }
 
+// Confirm marks the delivery as confirmed. signatureHash is nil for a confirmation by account.
+func (d *Delivery) Confirm(channel apitypes.ConfirmChannel, confirmedAt time.Time, signatureHash *string) {
+	d.ConfirmState, d.ConfirmChannel = apitypes.ConfirmStateConfirmed, &channel
+	d.ConfirmedAt, d.SignatureHash = &confirmedAt, signatureHash
+}
+
+// IsConfirmedBy reports whether Confirm was called with channel and signatureHash.
+func (d *Delivery) IsConfirmedBy(channel apitypes.ConfirmChannel, signatureHash *string) bool {
+	return AreValuesEqual(d.ConfirmChannel, &channel) && AreValuesEqual(d.SignatureHash, signatureHash)
+}
+
+// IsDisputedWith reports whether the current revision was disputed with note.
+func (d *Delivery) IsDisputedWith(note string) bool {
+	return AreValuesEqual(d.DisputeNote, &note)
+}
+
 // GetAuditRow returns the columns that the audit log hashes.
 func (d *Delivery) GetAuditRow() AuditRow {
-	return AuditRow{Table: "deliveries", ID: d.ID, Version: 1, Columns: d.addAuditColumns(map[string]any{
+	return AuditRow{Table: "deliveries", ID: d.ID, Version: 2, Columns: d.addAuditColumns(map[string]any{
 		"employee_id": d.EmployeeID, "unit_name": d.UnitName, "job_title": d.JobTitle,
 		"delivered_at": d.DeliveredAt, "lat": d.Lat, "lng": d.Lng, "confirm_method": d.ConfirmMethod,
 		"confirm_state": d.ConfirmState, "confirm_channel": d.ConfirmChannel, "confirmed_at": d.ConfirmedAt,
 		"signature_hash": d.SignatureHash, "revision": d.Revision,
-		"acknowledgement_version": d.AcknowledgementVersion,
+		"acknowledgement_version": d.AcknowledgementVersion, "disputed_at": d.DisputedAt,
+		"link_issued_by_user_id": d.LinkIssuedByUserID, "is_before_termination": d.IsBeforeTermination,
 	})}
 }
 

@@ -7,8 +7,9 @@ import (
 	"gearproof/server/internal/civil"
 )
 
-// LineStateVoided is the stored state of the lines of a voided delivery, which keeps them out of
-// every query for lines in use. The API marks the delivery and shows its lines as recorded.
+// LineStateVoided is the stored state of the lines of a voided delivery and of a previous
+// revision, which keeps them out of every query for lines in use. The API marks the delivery and
+// shows its lines as recorded.
 const LineStateVoided apitypes.LineState = "voided"
 
 // DeliveryLine is a quantity of one item in a delivery, with the item's data as the employee saw it.
@@ -16,6 +17,7 @@ type DeliveryLine struct {
 	CompanyID         string `gorm:"primaryKey"`
 	ID                string `gorm:"primaryKey"`
 	DeliveryID        string
+	Revision          int
 	LineIndex         int
 	EmployeeID        string
 	DeliveredAt       time.Time
@@ -86,12 +88,12 @@ func (l *DeliveryLine) ToAPI() apitypes.DeliveryLine {
 
 // GetAuditRow returns the columns that the audit log hashes.
 func (l *DeliveryLine) GetAuditRow() AuditRow {
-	return AuditRow{Table: "delivery_lines", ID: l.ID, Version: 1, Columns: map[string]any{
+	return AuditRow{Table: "delivery_lines", ID: l.ID, Version: 2, Columns: map[string]any{
 		"delivery_id": l.DeliveryID, "employee_id": l.EmployeeID, "delivered_at": l.DeliveredAt,
 		"ppe_item_id": l.PpeItemID, "item_name": l.ItemName, "category": l.Category,
 		"certificate_no": l.CertificateNo, "quantity": l.Quantity, "remaining_quantity": l.RemainingQuantity,
 		"size": l.Size, "lot": l.Lot, "product_expiry": l.ProductExpiry, "due_replace_date": l.DueReplaceDate,
 		"state": l.State, "closed_at": l.ClosedAt, "close_reason": l.CloseReason,
-		"replaced_by_line_id": l.ReplacedByLineID,
+		"replaced_by_line_id": l.ReplacedByLineID, "revision": l.Revision,
 	}}
 }
