@@ -4,6 +4,7 @@ import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePushGateway } from './FakePushGateway';
+import { FakeShareService } from './FakeShareService';
 import { FakeSignatureStore } from './FakeSignatureStore';
 import { FakeTokenStore } from './FakeTokenStore';
 
@@ -28,6 +29,7 @@ export function createFakeServices() {
     },
     networkMonitor: new FakeNetworkMonitor(),
     pushGateway: new FakePushGateway(),
+    shareService: new FakeShareService(),
     splashScreen: { hide: () => Promise.resolve() },
     DatePicker: FakeDatePicker,
   } satisfies AppServices;

@@ -2,6 +2,7 @@ import type { Company, CompanyInput, Unit } from '../../src/domain/types';
 import { inviteAccount, registerAccount, type ServerAccess } from './accounts';
 import type { ApiClient } from './ApiClient';
 import { seedCatalog } from './catalog';
+import { seedConfirmationScenarios } from './confirmationScenarios';
 import { SEED_TIME_ZONE } from './dates';
 import { seedScenarios } from './scenarios';
 import { adminLogin, technicianLogin } from './testLogins';
@@ -40,6 +41,7 @@ async function seedMetalworks(server: ServerAccess, admin: ApiClient): Promise<v
   });
   const technicianScope = { ...seeded, companyApi: technician.forCompany(company.id) };
   await seedScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });
+  await seedConfirmationScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') }, server);
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 1') }, 1200, 96);
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 2') }, 2001, 25);
 }

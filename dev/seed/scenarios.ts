@@ -12,23 +12,6 @@ async function seedOverdueReplacement(scope: SeedScope): Promise<void> {
   await file.deliverItems(-35, ['hardHat', 'nitrileGloves']);
 }
 
-async function seedPendingDeliveries(scope: SeedScope): Promise<void> {
-  const employees = [
-    { name: 'Gabriela Martins', registrationNo: 1130, job: jobs.qualityInspector },
-    { name: 'Ana Souza', registrationNo: 1042, job: jobs.welder },
-    { name: 'Marcos Dias', registrationNo: 1058, job: jobs.machinist },
-    { name: 'Paula Reis', registrationNo: 1064, job: jobs.assembler },
-  ];
-  for (const [index, details] of employees.entries()) {
-    const file = await addEmployee(scope, details);
-    await recordRoutine(file, details.job, -215, -10);
-    await file.deliverItems(-index, ['boots', 'cutGloves'], {
-      isPending: true,
-      replacementReason: 'worn',
-    });
-  }
-}
-
 async function seedCorrections(scope: SeedScope): Promise<void> {
   const details = { name: 'Bruno Lima', registrationNo: 1077, job: jobs.machinist };
   const file = await addEmployee(scope, details);
@@ -66,7 +49,6 @@ async function seedLongName(scope: SeedScope): Promise<void> {
 export async function seedScenarios(scope: SeedScope): Promise<void> {
   const scenarios = [
     seedOverdueReplacement,
-    seedPendingDeliveries,
     seedCorrections,
     seedUnreturnedItems,
     seedNewHire,

@@ -14,4 +14,11 @@ export const technicianLogin = {
   password,
 };
 
-export const testLogins = [adminLogin, technicianLogin];
+export const employeeLogin = {
+  role: 'employee',
+  name: 'Gabriela Martins',
+  email: 'gabriela@acme.example',
+  password,
+};
+
+export const testLogins = [adminLogin, technicianLogin, employeeLogin];

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
 import { PpeItemDetailScreen } from '../screens/catalog/PpeItemDetailScreen';
 import { PpeItemFormScreen } from '../screens/catalog/PpeItemFormScreen';
 import { CompanyFormScreen } from '../screens/companies/CompanyFormScreen';
@@ -7,9 +8,11 @@ import { CompanyPickerScreen } from '../screens/companies/CompanyPickerScreen';
 import { DueLinesScreen } from '../screens/dashboard/DueLinesScreen';
 import { PendingDeliveriesScreen } from '../screens/dashboard/PendingDeliveriesScreen';
 import { DeliveryFormScreen } from '../screens/deliveries/DeliveryFormScreen';
+import { PendingSignatureScreen } from '../screens/deliveries/PendingSignatureScreen';
 import { SignatureScreen } from '../screens/deliveries/SignatureScreen';
 import { EmployeeFormScreen } from '../screens/employees/EmployeeFormScreen';
 import { EmployeePickerScreen } from '../screens/employees/EmployeePickerScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { DeliveryDetailScreen } from '../screens/ppeFile/DeliveryDetailScreen';
 import { PpeFileScreen } from '../screens/ppeFile/PpeFileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -17,10 +20,13 @@ import { selectActiveScope, useAppSelector } from '../store';
 import { stackOptions } from './stackOptions';
 import { StaffTabs } from './StaffTabs';
 import type { StaffStackParams } from './types';
+import { SyncQueueScreen } from '../screens/sync/SyncQueueScreen';
+import { useFailureToast } from '../components/sync/useFailureToast';
 
 const Stack = createStackNavigator<StaffStackParams>();
 
 export function StaffNavigator() {
+  useFailureToast();
   const scope = useAppSelector(selectActiveScope);
   // A change of key closes every open screen, so none shows a record of the previous scope.
   const scopeKey = `${scope?.companyId}/${scope?.unitId}`;
@@ -30,6 +36,7 @@ export function StaffNavigator() {
       {scope && (
         <Stack.Group navigationKey={scopeKey}>
           <Stack.Screen name="Tabs" component={StaffTabs} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="DueLines" component={DueLinesScreen} />
           <Stack.Screen name="PendingDeliveries" component={PendingDeliveriesScreen} />
           <Stack.Screen name="EmployeePicker" component={EmployeePickerScreen} />
@@ -38,11 +45,10 @@ export function StaffNavigator() {
           <Stack.Screen name="DeliveryDetail" component={DeliveryDetailScreen} />
           <Stack.Screen name="DeliveryForm" component={DeliveryFormScreen} />
           {/* A stroke that starts at the screen's edge must not swipe back. */}
-          <Stack.Screen
-            name="Signature"
-            component={SignatureScreen}
-            options={{ gestureEnabled: false }}
-          />
+          <Stack.Group screenOptions={{ gestureEnabled: false }}>
+            <Stack.Screen name="Signature" component={SignatureScreen} />
+            <Stack.Screen name="PendingSignature" component={PendingSignatureScreen} />
+          </Stack.Group>
           <Stack.Screen name="PpeItemDetail" component={PpeItemDetailScreen} />
           <Stack.Screen name="PpeItemForm" component={PpeItemFormScreen} />
         </Stack.Group>
@@ -50,6 +56,8 @@ export function StaffNavigator() {
       <Stack.Group navigationKey={scopeKey}>
         <Stack.Screen name="CompanyPicker" component={CompanyPickerScreen} />
         <Stack.Screen name="CompanyForm" component={CompanyFormScreen} />
+        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+        <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Group>
     </Stack.Navigator>

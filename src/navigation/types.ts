@@ -4,11 +4,12 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { DraftSource } from '../components/deliveries/draftSource';
 import type { SignatureRequest } from '../components/deliveries/useDeliveryForm';
-import type { EmployeeStatus } from '../domain/types';
+import type { EmployeeStatus, UnconfirmedDelivery } from '../domain/types';
 
 export type AuthStackParams = {
   SignIn: undefined;
   CreateAccount: undefined;
+  AcceptInvitation: undefined;
 };
 
 export type StaffTabParams = {
@@ -21,8 +22,11 @@ export type StaffTabParams = {
 
 /** The routes that both the staff and the employee navigator have. */
 export type SharedStackParams = {
+  Notifications: undefined;
+  AcceptInvitation: undefined;
   CompanyPicker: undefined;
   CompanyForm: { companyId: string } | undefined;
+  SyncQueue: undefined;
 };
 
 export type StaffStackParams = SharedStackParams & {
@@ -31,11 +35,13 @@ export type StaffStackParams = SharedStackParams & {
   DueLines: { filter: 'overdue' | 'dueWithin30Days' };
   PendingDeliveries: undefined;
   EmployeePicker: undefined;
-  EmployeeForm: { employeeId: string } | undefined;
-  PpeFile: { employeeId: string };
+  EmployeeForm: { employeeId?: string; failedEntryId?: string } | undefined;
+  /** `linkDeliveryId` opens the confirmation link of that delivery. */
+  PpeFile: { employeeId: string; linkDeliveryId?: string };
   DeliveryDetail: { employeeId: string; deliveryId: string };
   DeliveryForm: { employeeId: string; draftSource?: DraftSource };
   Signature: SignatureRequest;
+  PendingSignature: { employeeId: string; delivery: UnconfirmedDelivery };
   PpeItemDetail: { ppeItemId: string };
   PpeItemForm: { ppeItemId: string } | undefined;
 };

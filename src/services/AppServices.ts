@@ -5,6 +5,7 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { LocationProvider } from './LocationProvider';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PushGateway } from './PushGateway';
+import type { ShareService } from './ShareService';
 import type { SignatureStore } from './SignatureStore';
 import type { SplashScreen } from './SplashScreen';
 import type { TokenStore } from './TokenStore';
@@ -21,6 +22,7 @@ export interface AppServices {
   deviceInfo: DeviceInfo;
   networkMonitor: NetworkMonitor;
   pushGateway: PushGateway;
+  shareService: ShareService;
   splashScreen: SplashScreen;
   DatePicker: DatePicker;
 }

@@ -50,6 +50,7 @@ export const sizes = {
   sheetTopOffset: 64,
   illustration: { width: 216, circle: 170, satellite: 52 },
   signature: { height: 172, strokeWidth: 3 },
+  qrCode: 232,
   logo: 72,
   skeletonLine: 12,
   /** Clears a footer button or the tab bar. */

@@ -6,6 +6,7 @@ import { createPushGateway } from '../../../src/services/push/createPushGateway'
 import type { AuthTokens } from '../../../src/services/TokenStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLocationProvider } from './browserLocationProvider';
+import { browserShareService } from './browserShareService';
 import { browserFileUploader, browserSignatureStore } from './browserSignatureStore';
 import { browserSystemNotifications } from './browserSystemNotifications';
 import { keyValueDatabase, tokenDatabase } from './databases';
@@ -38,12 +39,17 @@ export const browserServices: AppServices = {
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
   networkMonitor: {
+    onDisconnect(listener) {
+      window.addEventListener('offline', listener);
+      return () => window.removeEventListener('offline', listener);
+    },
     onReconnect(listener) {
       window.addEventListener('online', listener);
       return () => window.removeEventListener('online', listener);
     },
   },
   pushGateway: createPushGateway(API_BASE_URL, browserSystemNotifications),
+  shareService: browserShareService,
   splashScreen: { hide: () => Promise.resolve() },
   DatePicker: BrowserDatePicker,
 };

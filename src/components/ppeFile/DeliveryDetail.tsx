@@ -8,6 +8,8 @@ import { spacing } from '../../styles';
 import { joinDetails } from '../../utils/joinDetails';
 import { Banner, Card, CardGroup, DetailRow, SectionHeader, Text } from '../ui';
 import { DeliveryLineRow } from './DeliveryLineRow';
+import { DisputeBanner } from './DisputeBanner';
+import { PreviousRevisions } from './PreviousRevisions';
 import { RecordBadge } from './RecordBadge';
 import { RecordBanner } from './RecordBanner';
 import { SignatureImage } from './SignatureImage';
@@ -24,7 +26,7 @@ interface DeliveryDetailProps extends Pick<HistoryEntry, 'unsentState' | 'signat
 /** The complete record of a delivery, as the children of a scrollable Screen. */
 export function DeliveryDetail(props: DeliveryDetailProps) {
   const { delivery, employee, timeZone, unsentState } = props;
-  const { t } = useTranslation(['ppeFile', 'common']);
+  const { t } = useTranslation(['ppeFile', 'common', 'confirmation']);
   const { formatTimestamp } = useFormatters();
   const { lines, lat, lng, voiding } = delivery;
   const isEffective = voiding === null && unsentState?.status !== 'failed';
@@ -45,6 +47,19 @@ export function DeliveryDetail(props: DeliveryDetailProps) {
         <RecordBadge delivery={delivery} unsentState={unsentState} />
       </View>
       <RecordBanner voiding={voiding} unsentState={unsentState} timeZone={timeZone} />
+      <DisputeBanner
+        disputeNote={delivery.disputeNote}
+        disputedAt={delivery.disputedAt}
+        timeZone={timeZone}
+      />
+      {delivery.isBeforeTermination && (
+        <Banner
+          tone="neutral"
+          icon="account-clock-outline"
+          title={t('confirmation:record.beforeTermination')}
+          message={t('confirmation:record.beforeTerminationDetail')}
+        />
+      )}
 
       <SectionHeader
         title={t('delivery.items')}
@@ -58,6 +73,7 @@ export function DeliveryDetail(props: DeliveryDetailProps) {
 
       <SectionHeader title={t('delivery.confirmation')} />
       <ConfirmationCard {...props} />
+      <PreviousRevisions revisions={delivery.previousRevisions} timeZone={timeZone} />
 
       <SectionHeader title={t('delivery.record')} />
       <CardGroup testID="delivery-record">
@@ -81,9 +97,9 @@ function ConfirmationCard({
   timeZone,
   signatureFileName,
 }: DeliveryDetailProps) {
-  const { t } = useTranslation(['ppeFile', 'domain']);
+  const { t } = useTranslation(['ppeFile', 'confirmation']);
   const { formatTimestamp } = useFormatters();
-  const { acknowledgement, confirmChannel, confirmedAt, confirmState, disputeNote } = delivery;
+  const { acknowledgement, confirmChannel, confirmedAt, confirmState, linkIssuedBy } = delivery;
   return (
     <Card>
       <View style={styles.paragraph}>
@@ -107,18 +123,15 @@ function ConfirmationCard({
           <Text variant="secondary" color="textSecondary" align="center">
             {joinDetails(employee.name, formatTimestamp(confirmedAt, timeZone))}
           </Text>
+          {linkIssuedBy && (
+            <Text variant="secondary" color="textSecondary" align="center">
+              {t('confirmation:record.linkIssuedBy', { name: linkIssuedBy.name })}
+            </Text>
+          )}
         </View>
       )}
-      {confirmState === 'pending' && (
+      {confirmState !== 'confirmed' && (
         <Banner tone="neutral" icon="clock-outline" message={t('delivery.awaitingConfirmation')} />
-      )}
-      {confirmState === 'disputed' && (
-        <Banner
-          tone="warning"
-          icon="message-alert-outline"
-          title={t('domain:confirmState.disputed')}
-          message={disputeNote ? t('history.quote', { text: disputeNote }) : undefined}
-        />
       )}
     </Card>
   );

@@ -14,6 +14,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 import { Badge, type TimelineEntry } from '../ui';
 import { formatItemLabel } from './recordTexts';
+import { useConfirmationDetails } from './useConfirmationDetails';
 
 type RowContent = Pick<
   ComponentProps<typeof TimelineEntry>,
@@ -28,6 +29,7 @@ export function useHistoryRowContent(
   const { t } = useTranslation('ppeFile');
   const { t: translateShared } = useTranslation(['common', 'domain']);
   const { formatDate, formatTimestampDate } = useFormatters();
+  const listConfirmationDetails = useConfirmationDetails(timeZone);
 
   const formatItems = (items: { itemName: string; quantity: number }[]) =>
     items.map(item => formatItemLabel(t, item.itemName, item.quantity)).join(', ');
@@ -83,9 +85,9 @@ export function useHistoryRowContent(
       voiding: delivery.voiding,
       details: [
         ...details,
-        delivery.disputeNote && t('history.quote', { text: delivery.disputeNote }),
         ...formatAuthorship(date, delivery.recordedAt, delivery.recordedBy),
         delivery.lat === null ? t('locationNotCaptured') : null,
+        ...listConfirmationDetails(delivery),
       ],
     };
   }

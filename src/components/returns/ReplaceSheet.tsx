@@ -27,11 +27,18 @@ import { ReplacementItemSheet } from './ReplacementItemSheet';
 interface ReplaceSheetProps {
   file: PpeFile;
   lines: LineInUse[];
+  /** Called after an online request is queued. */
+  onRequestSaved: (deliveryId: string) => void;
   onClose: () => void;
 }
 
 /** Replaces `lines` in one delivery. It hides during the signature and reopens on going back. */
-export function ReplaceSheet({ file, lines: replacedLines, onClose }: ReplaceSheetProps) {
+export function ReplaceSheet({
+  file,
+  lines: replacedLines,
+  onRequestSaved,
+  onClose,
+}: ReplaceSheetProps) {
   const { t } = useTranslation('returns');
   const { employee } = file;
   const isFocused = useIsFocused();
@@ -51,7 +58,7 @@ export function ReplaceSheet({ file, lines: replacedLines, onClose }: ReplaceShe
       employeeId: employee.id,
       initialLines,
       destination: 'previousScreen',
-      onRequestSaved: onClose,
+      onRequestSaved,
     });
   const editedLine = lines.find(line => line.id === subsheet?.lineId);
   const closeSubsheet = () => setSubsheet(undefined);

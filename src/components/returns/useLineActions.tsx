@@ -5,6 +5,8 @@ import type { DueContext } from '../../domain/dueState';
 import { getOutstandingLines } from '../../domain/employeeSummary';
 import type { LineInUse, PpeFile } from '../../domain/types';
 import { selectDueContext, selectPpeFile, useAppSelector, useAppStore } from '../../store';
+import { ConfirmationLinkSheet } from '../confirmation/ConfirmationLinkSheet';
+import { useLinkOffer } from '../confirmation/useLinkOffer';
 import { showToast } from '../ui';
 import { LinePickerSheet } from './LinePickerSheet';
 import { ReplaceSheet } from './ReplaceSheet';
@@ -35,7 +37,12 @@ export function useLineActions() {
   const { t } = useTranslation(['returns', 'deliveries']);
   const store = useAppStore();
   const [action, setAction] = useState<LineAction | null>(null);
-  const file = useAppSelector(state => action && selectPpeFile(state, action.employeeId));
+  const [linkTarget, setLinkTarget] = useState<{ employeeId: string; deliveryId: string }>();
+  const shouldOfferLink = useLinkOffer();
+  const file = useAppSelector(state => {
+    const target = action ?? linkTarget;
+    return target && selectPpeFile(state, target.employeeId);
+  });
 
   const openAction = useCallback(
     (kind: LineAction['kind'], { employeeId, lineId }: LineActionTarget) => {
@@ -62,7 +69,23 @@ export function useLineActions() {
   );
   const closeAction = useCallback(() => setAction(null), []);
 
+  function finishOnlineRequest(employeeId: string, deliveryId: string) {
+    closeAction();
+    if (shouldOfferLink(employeeId)) {
+      setLinkTarget({ employeeId, deliveryId });
+    }
+  }
+
   function renderSheets() {
+    if (linkTarget && file) {
+      return (
+        <ConfirmationLinkSheet
+          file={file}
+          deliveryId={linkTarget.deliveryId}
+          onClose={() => setLinkTarget(undefined)}
+        />
+      );
+    }
     if (!action || !file) {
       return null;
     }
@@ -76,8 +99,15 @@ export function useLineActions() {
         />
       );
     }
-    const ActionSheet = action.kind === 'replacement' ? ReplaceSheet : ReturnSheet;
-    return <ActionSheet file={file} lines={action.lines} onClose={closeAction} />;
+    const sheetProps = { file, lines: action.lines, onClose: closeAction };
+    return action.kind === 'return' ? (
+      <ReturnSheet {...sheetProps} />
+    ) : (
+      <ReplaceSheet
+        {...sheetProps}
+        onRequestSaved={deliveryId => finishOnlineRequest(action.employeeId, deliveryId)}
+      />
+    );
   }
 
   return { openReplacement, openReturn, lineActionSheets: renderSheets() };

@@ -24,6 +24,7 @@ export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { OptionList, type SelectOption } from './OptionList';
 export { ProgressBar } from './ProgressBar';
+export { QrCode } from './QrCode';
 export { Screen } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';

@@ -1,65 +1,55 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnconfirmedDeliveryRow } from '../../components/confirmation/UnconfirmedDeliveryRow';
 import { SnapshotList } from '../../components/sync/SnapshotList';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Avatar, EmptyState, ListRow, Screen, ScreenHeader, Text } from '../../components/ui';
+import { EmptyState, Screen, ScreenHeader, SegmentedControl } from '../../components/ui';
 import type { EmployeeDelivery } from '../../domain/dashboard';
-import { getCalendarDate } from '../../domain/dates';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { StaffScreenProps } from '../../navigation/types';
-import { selectDashboardLists, selectDueContext, useAppSelector } from '../../store';
-import { joinDetails } from '../../utils/joinDetails';
+import { selectDashboardLists, useAppSelector } from '../../store';
+
+const STATES = ['pending', 'disputed'] as const;
 
 const getDeliveryId = ({ delivery }: EmployeeDelivery) => delivery.id;
+const renderRow = (item: EmployeeDelivery) => (
+  <UnconfirmedDeliveryRow {...item} heading="employee" />
+);
 
 export function PendingDeliveriesScreen({ navigation }: StaffScreenProps<'PendingDeliveries'>) {
-  const { t } = useTranslation('dashboard');
-  const { formatShortDate } = useFormatters();
-  const { today, timeZone } = useAppSelector(selectDueContext);
-  const { pendingDeliveries } = useAppSelector(selectDashboardLists);
-
-  function renderRow({ employee, delivery }: EmployeeDelivery) {
-    const params = { employeeId: employee.id, deliveryId: delivery.id };
-    return (
-      <ListRow
-        testID="pending-delivery-row"
-        leading={<Avatar name={employee.name} />}
-        title={employee.name}
-        subtitle={joinDetails(
-          formatShortDate(getCalendarDate(delivery.deliveredAt, timeZone), today),
-          delivery.lines.map(line => line.itemName).join(', '),
-        )}
-        subtitleLineCount={2}
-        showChevron
-        onPress={() => navigation.navigate('DeliveryDetail', params)}
-      />
-    );
-  }
-
-  const countText = pendingDeliveries.length > 0 && (
-    <Text variant="secondary" color="textSecondary">
-      {t('pending.deliveryCount', { count: pendingDeliveries.length })}
-    </Text>
-  );
+  const { t } = useTranslation('confirmation');
+  const { pendingDeliveries, disputedDeliveries } = useAppSelector(selectDashboardLists);
+  const [state, setState] = useState<(typeof STATES)[number]>('pending');
+  const deliveriesByState = { pending: pendingDeliveries, disputed: disputedDeliveries };
 
   return (
     <Screen
       scrollable={false}
-      header={
-        <ScreenHeader title={t('counts.pending')} onBack={navigation.goBack} action={countText} />
-      }
+      header={<ScreenHeader title={t('list.title')} onBack={navigation.goBack} />}
       banner={<SyncBanner />}
+      toolbar={
+        <SegmentedControl
+          accessibilityLabel={t('list.filter')}
+          options={STATES.map(value => ({
+            value,
+            label: t(`list.${value}.label`, { count: deliveriesByState[value].length }),
+          }))}
+          value={state}
+          onChange={setState}
+        />
+      }
     >
       <SnapshotList
-        sections={[{ key: 'deliveries', items: pendingDeliveries }]}
+        key={state}
+        sections={[{ key: state, items: deliveriesByState[state] }]}
         getItemKey={getDeliveryId}
         renderItem={renderRow}
         empty={
           <EmptyState
-            icon="draw"
+            icon={state === 'pending' ? 'draw' : 'message-check-outline'}
             tone="success"
-            title={t('pending.emptyTitle')}
-            message={t('pending.emptyMessage')}
+            title={t(`list.${state}.emptyTitle`)}
+            message={t(`list.${state}.emptyMessage`)}
           />
         }
       />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLinkOffer } from '../../components/confirmation/useLinkOffer';
 import { SnapshotBoundary } from '../../components/sync/SnapshotBoundary';
 import { EmptyState, ListSkeleton, Screen, ScreenHeader } from '../../components/ui';
 import { usePpeFile } from '../../hooks/usePpeFile';
@@ -15,10 +16,21 @@ export function DeliveryFormScreen({ navigation, route }: StaffScreenProps<'Deli
   const file = usePpeFile(employeeId);
   const company = useAppSelector(selectActiveCompany);
   const hasItems = useAppSelector(selectCatalog).some(item => !item.archived);
+  const shouldOfferLink = useLinkOffer();
   const header = <ScreenHeader title={t('title')} backVariant="close" onBack={navigation.goBack} />;
 
   if (file && hasItems && !company?.archived) {
-    const onSaved = () => finishDeliveryFlow(navigation, employeeId);
+    const onSaved = (deliveryId: string) => {
+      if (draftSource?.kind === 'revision') {
+        navigation.goBack();
+      } else {
+        finishDeliveryFlow(
+          navigation,
+          employeeId,
+          shouldOfferLink(employeeId) ? deliveryId : undefined,
+        );
+      }
+    };
     return draftSource ? (
       <DraftDeliveryForm file={file} source={draftSource} onSaved={onSaved} />
     ) : (

@@ -1,16 +1,19 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { showErrorToast } from '../../components/form';
+import {
+  DeliveredItemList,
+  type DeliveredItemListProps,
+} from '../../components/ppeFile/DeliveredItemList';
 import { Button, Card, Screen, SignaturePad, Text } from '../../components/ui';
-import type { DeliveryLineInput } from '../../domain/types';
 import { useClock } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../services/ServicesContext';
 import { selectTimeZone, useAppSelector } from '../../store';
-import { spacing } from '../../styles';
+import { getFirstName } from '../../utils/getFirstName';
 import { joinDetails } from '../../utils/joinDetails';
 
 export interface CapturedSignature {
@@ -19,17 +22,12 @@ export interface CapturedSignature {
   signedAt: string;
 }
 
-interface SignatureFormProps {
+export interface SignatureFormProps extends DeliveredItemListProps {
   header: ReactNode;
   employeeName: string;
-  lines: Pick<DeliveryLineInput, 'id' | 'itemName' | 'quantity' | 'size' | 'certificateNo'>[];
   acknowledgementText: string;
   /** Takes ownership of the file. On rejection the file is deleted and the drawing stays. */
   onConfirm: (signature: CapturedSignature) => Promise<void>;
-}
-
-export function getFirstName(fullName: string): string {
-  return fullName.replace(/\s.*/, '');
 }
 
 /** Shows the employee what they receive and captures their signature. */
@@ -82,21 +80,7 @@ export function SignatureForm(props: SignatureFormProps) {
         {t('signature.prompt', { name: getFirstName(employeeName) })}
       </Text>
       <Card>
-        {lines.map(({ id, quantity, itemName, size, certificateNo }) => (
-          <View key={id} accessible style={styles.line}>
-            <Text variant="bodyStrong" style={styles.quantity}>
-              {quantity} ×
-            </Text>
-            <Text style={styles.itemName}>
-              {size ? t('signature.itemWithSize', { item: itemName, size }) : itemName}
-            </Text>
-            {certificateNo ? (
-              <Text variant="secondary" color="textSecondary" style={styles.certificate}>
-                {t('line.certificate', { certificateNo })}
-              </Text>
-            ) : null}
-          </View>
-        ))}
+        <DeliveredItemList lines={lines} />
       </Card>
       <Text variant="secondary" color="textSecondary">
         {acknowledgementText}
@@ -110,10 +94,3 @@ export function SignatureForm(props: SignatureFormProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  quantity: { fontVariant: ['tabular-nums'] },
-  itemName: { flex: 1 },
-  certificate: { maxWidth: '40%' },
-});

@@ -8,8 +8,12 @@ type FlowNavigation = Pick<
 >;
 
 /** Closes every screen of the delivery and shows the PPE file, reusing it when it is underneath. */
-export function finishDeliveryFlow(navigation: FlowNavigation, employeeId: string): void {
+export function finishDeliveryFlow(
+  navigation: FlowNavigation,
+  employeeId: string,
+  linkDeliveryId?: string,
+): void {
   const { routes } = navigation.getState();
   navigation.pop(routes.filter(route => FLOW_ROUTE_NAMES.includes(route.name)).length);
-  navigation.navigate('PpeFile', { employeeId });
+  navigation.navigate('PpeFile', { employeeId, linkDeliveryId });
 }

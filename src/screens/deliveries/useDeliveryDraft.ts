@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { DraftSource, DraftState } from '../../components/deliveries/draftSource';
 import type { PpeFile } from '../../domain/types';
 import { useRevisionDraft } from './useRevisionDraft';
+import { useQueueEntryDraft } from './useQueueEntryDraft';
 
 /**
  * Turns `source` into the form's initial values and save action. Each kind has a hook, which
@@ -10,6 +11,7 @@ import { useRevisionDraft } from './useRevisionDraft';
  */
 export function useDeliveryDraft(file: PpeFile, source: DraftSource): DraftState {
   const statesByKind: Record<DraftSource['kind'], DraftState> = {
+    queueEntry: useQueueEntryDraft(file, source),
     revision: useRevisionDraft(file, source),
   };
   const state = statesByKind[source.kind];

@@ -1,6 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { INVITE_EMAIL_INPUT_PROPS } from '../../components/employees/inviteEmail';
 import { FormDateField, FormSelectField, FormTextField } from '../../components/form';
 import type { Unit } from '../../domain/types';
 import { selectActiveUnit, useAppSelector } from '../../store';
@@ -10,10 +11,12 @@ import { JobTitleSuggestions } from './JobTitleSuggestions';
 interface EmployeeFieldsProps {
   form: UseFormReturn<EmployeeFormValues, unknown, EmployeeFormOutput>;
   units: Unit[];
+  /** An existing employee is invited from their PPE file. */
+  isNewEmployee: boolean;
 }
 
-export function EmployeeFields({ form, units }: EmployeeFieldsProps) {
-  const { t } = useTranslation('employees');
+export function EmployeeFields({ form, units, isNewEmployee }: EmployeeFieldsProps) {
+  const { t } = useTranslation(['employees', 'confirmation']);
   const activeUnit = useAppSelector(selectActiveUnit);
   const { control, setFocus, setValue } = form;
   const [jobTitle, unitId] = useWatch({ control, name: ['jobTitle', 'unitId'] });
@@ -77,6 +80,17 @@ export function EmployeeFields({ form, units }: EmployeeFieldsProps) {
         enterKeyHint="done"
       />
       <FormDateField control={control} name="hireDate" label={t('form.hireDate')} />
+      {isNewEmployee && (
+        <FormTextField
+          {...INVITE_EMAIL_INPUT_PROPS}
+          control={control}
+          name="inviteEmail"
+          optional
+          label={t('confirmation:access.inviteEmail')}
+          hint={t('confirmation:access.inviteEmailHint')}
+          enterKeyHint="done"
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { createInviteEmailSchema } from '../../components/employees/inviteEmail';
 import { parsePhone } from '../../domain/phone';
 
 const MAX_NAME_LENGTH = 200;
@@ -26,6 +27,11 @@ export function createEmployeeSchema(t: TFunction<'employees'>, country: string)
       .refine(text => text === '' || parsePhone(text, country) !== null, t('form.errors.phone'))
       .transform(text => parsePhone(text, country)),
     hireDate: z.iso.date(t('form.errors.hireDate')),
+    inviteEmail: z
+      .string()
+      .trim()
+      .transform(text => text || null)
+      .pipe(createInviteEmailSchema().nullable()),
   });
 }
 

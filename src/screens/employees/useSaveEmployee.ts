@@ -39,7 +39,7 @@ export function useSaveEmployee(
     if (isRegistrationNoTaken(selectPpeFiles(store.getState()), input)) {
       const message = t('registrationNoTaken');
       const fields = { registrationNo: message };
-      throw createValidationError({ code: 'registration_no_taken', message, fields });
+      throw createValidationError({ code: 'duplicate_registration_no', message, fields });
     }
     await store.dispatch(enqueueEmployee({ input }));
     const failure = await store.dispatch(waitForEntryFailure(input.id));
@@ -53,8 +53,11 @@ export function useSaveEmployee(
     return input;
   }
 
-  return (values: EmployeeFormOutput): Promise<Pick<Employee, 'id' | 'name' | 'unitId'>> =>
+  return ({
+    inviteEmail,
+    ...values
+  }: EmployeeFormOutput): Promise<Pick<Employee, 'id' | 'name' | 'unitId'>> =>
     employeeId === undefined
-      ? addEmployee(values)
+      ? addEmployee({ ...values, inviteEmail })
       : updateEmployee({ companyId, employeeId, employeeUpdate: values }).unwrap();
 }

@@ -1,41 +1,75 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmationLinkSheet } from '../../components/confirmation/ConfirmationLinkSheet';
 import { DeliveryDetail } from '../../components/ppeFile/DeliveryDetail';
 import { SnapshotBoundary } from '../../components/sync/SnapshotBoundary';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Button, ErrorState, ListSkeleton, Screen, ScreenHeader } from '../../components/ui';
-import type { Company, Employee } from '../../domain/types';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
+import { getSignatureEntryId } from '../../domain/queueEntry';
+import type { Company, Employee, UnconfirmedDelivery } from '../../domain/types';
 import { usePpeFile } from '../../hooks/usePpeFile';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { StaffScreenProps } from '../../navigation/types';
-import { selectActiveCompany, useAppSelector } from '../../store';
+import { selectActiveCompany, selectQueueEntry, useAppSelector } from '../../store';
 import { isApiError, useGetDeliveryQuery, useVoidDeliveryMutation } from '../../store/api';
+import { ConfirmationActions } from './ConfirmationActions';
 import { OutsideUnitState } from './OutsideUnitState';
+import { UnconfirmedDeliverySummary } from './UnconfirmedDeliverySummary';
 import { useHistory } from './useHistory';
 import { VoidSheet } from './VoidSheet';
 
 export function DeliveryDetailScreen({ navigation, route }: StaffScreenProps<'DeliveryDetail'>) {
   const { employeeId, deliveryId } = route.params;
   const { t } = useTranslation('ppeFile');
-  const employee = usePpeFile(employeeId)?.employee;
+  const file = usePpeFile(employeeId);
   const company = useAppSelector(selectActiveCompany);
   const { onRefresh } = useRefresh();
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const unconfirmedDelivery = file?.unconfirmedDeliveries.find(({ id }) => id === deliveryId);
+
+  const actions = unconfirmedDelivery && !company?.archived && (
+    <ConfirmationActions
+      employeeId={employeeId}
+      delivery={unconfirmedDelivery}
+      onLinkPress={() => setIsLinkSheetOpen(true)}
+    />
+  );
 
   return (
     <Screen
       testID="delivery-detail"
       header={<ScreenHeader title={t('delivery.title')} onBack={navigation.goBack} />}
       banner={<SyncBanner />}
+      footer={actions}
       onRefresh={onRefresh}
     >
       <SnapshotBoundary skeleton={<ListSkeleton />}>
-        {employee && company ? (
-          <DeliveryContent company={company} employee={employee} deliveryId={deliveryId} />
+        {file && company ? (
+          <DeliveryContent
+            company={company}
+            employee={file.employee}
+            deliveryId={deliveryId}
+            unconfirmedDelivery={unconfirmedDelivery}
+          />
         ) : (
           <OutsideUnitState />
         )}
       </SnapshotBoundary>
+      {file && isLinkSheetOpen && (
+        <ConfirmationLinkSheet
+          file={file}
+          deliveryId={deliveryId}
+          onClose={() => setIsLinkSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -44,9 +78,15 @@ interface DeliveryContentProps {
   company: Company;
   employee: Employee;
   deliveryId: string;
+  unconfirmedDelivery: UnconfirmedDelivery | undefined;
 }
 
-function DeliveryContent({ company, employee, deliveryId }: DeliveryContentProps) {
+function DeliveryContent({
+  company,
+  employee,
+  deliveryId,
+  unconfirmedDelivery,
+}: DeliveryContentProps) {
   const { t } = useTranslation('ppeFile');
   const [voidDelivery] = useVoidDeliveryMutation();
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
@@ -56,7 +96,34 @@ function DeliveryContent({ company, employee, deliveryId }: DeliveryContentProps
   const entry = useHistory(employee.id).items.find(({ id }) => id === deliveryId);
   const query = useGetDeliveryQuery(deliveryKey, { skip: entry !== undefined });
   const delivery = entry?.delivery ?? query.currentData;
+  const hasQueuedSignature = useAppSelector(
+    state => selectQueueEntry(state, getSignatureEntryId(deliveryId))?.state.status === 'pending',
+  );
 
+  // A cached record can be older than the snapshot, whose revision is the one that gets signed.
+  const isOutdated =
+    delivery === undefined
+      ? query.isError
+      : delivery.revision < (unconfirmedDelivery?.revision ?? 0);
+  if (unconfirmedDelivery && isOutdated) {
+    return (
+      <UnconfirmedDeliverySummary
+        employeeName={employee.name}
+        delivery={unconfirmedDelivery}
+        timeZone={company.timeZone}
+      />
+    );
+  }
+  if (delivery === undefined && hasQueuedSignature) {
+    return (
+      <EmptyState
+        icon="draw"
+        tone="success"
+        title={t('mark.signed')}
+        message={t('queue.pending')}
+      />
+    );
+  }
   if (delivery === undefined) {
     return query.isError ? (
       <ErrorState

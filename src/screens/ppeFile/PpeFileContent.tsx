@@ -3,15 +3,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UnconfirmedDeliveryRow } from '../../components/confirmation/UnconfirmedDeliveryRow';
 import { HistoryList } from '../../components/ppeFile/HistoryList';
 import { LineSheet } from '../../components/ppeFile/LineSheet';
 import { useLineActions } from '../../components/returns/useLineActions';
-import { ActionTile, ActionTileRow, Banner, Button, SectionHeader } from '../../components/ui';
+import {
+  ActionTile,
+  ActionTileRow,
+  Banner,
+  Button,
+  CardGroup,
+  SectionHeader,
+} from '../../components/ui';
 import { getOutstandingLines } from '../../domain/employeeSummary';
 import type { Company, PpeFile } from '../../domain/types';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectDueContext, useAppSelector } from '../../store';
 import { spacing } from '../../styles';
+import { EmployeeAccessCard } from './EmployeeAccessCard';
 import { EmployeeHeader } from './EmployeeHeader';
 import { LinesInUseSection } from './LinesInUseSection';
 import { ReturnRecordSheets } from './ReturnRecordSheets';
@@ -76,6 +85,11 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
           />
         </ActionTileRow>
       )}
+      {file.unconfirmedDeliveries.map(delivery => (
+        <CardGroup key={delivery.id}>
+          <UnconfirmedDeliveryRow employee={employee} delivery={delivery} heading="state" />
+        </CardGroup>
+      ))}
       <LinesInUseSection
         lines={lines}
         dueContext={dueContext}
@@ -83,6 +97,7 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
         canDeliver={!isTerminated && !company.archived}
         onLinePress={setSelectedId}
       />
+      <EmployeeAccessCard company={company} employee={employee} />
       <SectionHeader title={t('history.title')} />
     </View>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmationLinkSheet } from '../../components/confirmation/ConfirmationLinkSheet';
 import { SnapshotBoundary } from '../../components/sync/SnapshotBoundary';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { IconButton, ListSkeleton, Screen, ScreenHeader } from '../../components/ui';
@@ -10,7 +11,7 @@ import { OutsideUnitState } from './OutsideUnitState';
 import { PpeFileContent } from './PpeFileContent';
 
 export function PpeFileScreen({ navigation, route }: StaffScreenProps<'PpeFile'>) {
-  const { employeeId } = route.params;
+  const { employeeId, linkDeliveryId } = route.params;
   const { t } = useTranslation('ppeFile');
   const file = usePpeFile(employeeId);
   const company = useAppSelector(selectActiveCompany);
@@ -37,6 +38,13 @@ export function PpeFileScreen({ navigation, route }: StaffScreenProps<'PpeFile'>
           <OutsideUnitState />
         )}
       </SnapshotBoundary>
+      {file && linkDeliveryId !== undefined && (
+        <ConfirmationLinkSheet
+          file={file}
+          deliveryId={linkDeliveryId}
+          onClose={() => navigation.setParams({ linkDeliveryId: undefined })}
+        />
+      )}
     </Screen>
   );
 }

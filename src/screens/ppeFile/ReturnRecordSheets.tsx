@@ -7,6 +7,9 @@ import type { UnsentState } from '../../domain/history';
 import type { Company, PpeReturn } from '../../domain/types';
 import { useVoidReturnMutation } from '../../store/api';
 import { VoidSheet } from './VoidSheet';
+import { FailedEntryActions } from '../../components/sync/FailedEntryActions';
+import { useFailedEntryActions } from '../../components/sync/useFailedEntryActions';
+import { selectFailedEntry, useAppSelector } from '../../store';
 
 interface ReturnRecordSheetsProps {
   company: Company;
@@ -22,7 +25,12 @@ export function ReturnRecordSheets({ company, ...detailProps }: ReturnRecordShee
   const [voidReturn] = useVoidReturnMutation();
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
   const canVoid = !company.archived && !unsentState && ppeReturn.voiding === null;
+  const failedEntry = useAppSelector(state => selectFailedEntry(state, ppeReturn.id));
+  const { handlers, sheet } = useFailedEntryActions();
 
+  if (sheet) {
+    return sheet;
+  }
   if (isVoidSheetOpen) {
     return (
       <VoidSheet
@@ -39,14 +47,18 @@ export function ReturnRecordSheets({ company, ...detailProps }: ReturnRecordShee
       {...detailProps}
       timeZone={company.timeZone}
       footer={
-        canVoid && (
-          <Button
-            variant="dangerText"
-            size="medium"
-            icon="cancel"
-            label={t('void.return.action')}
-            onPress={() => setIsVoidSheetOpen(true)}
-          />
+        failedEntry ? (
+          <FailedEntryActions entry={failedEntry} handlers={handlers} />
+        ) : (
+          canVoid && (
+            <Button
+              variant="dangerText"
+              size="medium"
+              icon="cancel"
+              label={t('void.return.action')}
+              onPress={() => setIsVoidSheetOpen(true)}
+            />
+          )
         )
       }
     />

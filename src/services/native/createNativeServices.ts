@@ -3,25 +3,32 @@ import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
 import type { AppServices } from '../AppServices';
+import { createPushGateway } from '../push/createPushGateway';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { createNativeSystemNotifications } from './createNativeSystemNotifications';
 import { IosDatePicker } from './IosDatePicker';
 import { keychainTokenStore } from './keychainTokenStore';
 import { nativeDeviceInfo } from './nativeDeviceInfo';
 import { nativeFileUploader } from './nativeFileUploader';
 import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor';
+import { nativeShareService } from './nativeShareService';
 import { nativeSignatureStore } from './nativeSignatureStore';
 
-export function createNativeServices(apiBaseUrl: string): AppServices {
+export function createNativeServices(serverUrl: string): AppServices {
+  const apiBaseUrl = serverUrl.replace(/\/+$/, '');
+  const keyValueStore = createAsyncStorage('gearproof');
   return {
-    apiBaseUrl: apiBaseUrl.replace(/\/+$/, ''),
+    apiBaseUrl,
     tokenStore: keychainTokenStore,
-    keyValueStore: createAsyncStorage('gearproof'),
+    keyValueStore,
     locationProvider: nativeLocationProvider,
     signatureStore: nativeSignatureStore,
     fileUploader: nativeFileUploader,
     deviceInfo: nativeDeviceInfo,
     networkMonitor: nativeNetworkMonitor,
+    shareService: nativeShareService,
+    pushGateway: createPushGateway(apiBaseUrl, createNativeSystemNotifications(keyValueStore)),
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
   };

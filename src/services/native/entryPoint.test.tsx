@@ -1,5 +1,6 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import BootSplash from 'react-native-bootsplash';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ DocumentDirectoryPath: '/documents' }));
@@ -10,6 +11,11 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn().mockResolvedValue(2),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+}));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn().mockResolvedValue() }));
 jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock'),
@@ -22,7 +28,9 @@ jest.mock('react-native-keychain', () => ({
   resetGenericPassword: async () => true,
 }));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -32,6 +40,12 @@ const [appName, getRootComponent] = registerComponent.mock.lastCall;
 describe(`index.js on ${Platform.OS}`, () => {
   it('registers the name that the native projects load', () => {
     expect(appName).toBe('Gearproof');
+  });
+
+  it('finishes a headless background fetch without a mounted screen', async () => {
+    const [runHeadlessTask] = BackgroundFetch.registerHeadlessTask.mock.lastCall;
+    await runHeadlessTask({ taskId: 'fetch', timeout: false });
+    expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
   it('boots to the sign-in screen and hides the splash screen', async () => {

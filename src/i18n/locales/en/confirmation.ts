@@ -22,9 +22,9 @@ export const confirmation = {
   card: { pending: 'Awaiting confirmation', disputed: 'Problem reported' },
   actions: {
     sign: 'Sign on this phone',
-    link: 'Share link or QR code',
+    link: 'Link or QR code',
     revise: 'Edit and resend',
-    offline: 'Links and edits need a connection. Signing on this phone works offline.',
+    offline: 'Links and edits need a connection.',
   },
   dispute: { title: 'Problem reported', quote: '“{{note}}”' },
   revise: {
@@ -58,6 +58,7 @@ export const confirmation = {
     qrCode: 'QR code of the confirmation link',
     expiry: 'Works once, until {{time}}',
     share: 'Share link',
+    close: 'Close',
     shareMessage: '{{name}}, please confirm the PPE you received from {{company}}: {{url}}',
     shareError: 'The link could not be shared. Try again or show the QR code.',
     offline: 'Creating a link needs a connection.',
@@ -65,12 +66,11 @@ export const confirmation = {
     disputed: '{{name}} reported a problem',
   },
   access: {
-    title: 'App access',
     none: 'No app account',
     noneDetail: 'Signs on your phone or by link',
     invited: 'Invited to the app',
     expired: 'Invitation expired',
-    validUntil: 'valid until {{date}}',
+    validUntil: 'Valid until {{date}}',
     linked: 'Has an app account',
     linkedDetail: 'Confirms deliveries on their own phone',
     offline: 'Invitations need a connection.',

@@ -26,10 +26,4 @@ export const dashboard = {
       message: 'No PPE in use is past its replacement date.',
     },
   },
-  pending: {
-    deliveryCount_one: '{{count, number}} delivery',
-    deliveryCount_other: '{{count, number}} deliveries',
-    emptyTitle: 'No pending confirmations',
-    emptyMessage: 'Deliveries appear here until the employee confirms them.',
-  },
 };

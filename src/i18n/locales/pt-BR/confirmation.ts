@@ -1,6 +1,6 @@
-import type { confirmation as englishConfirmation } from '../en/confirmation';
+import type { confirmation as english } from '../en/confirmation';
 
-export const confirmation: typeof englishConfirmation = {
+export const confirmation: typeof english = {
   noLongerUnconfirmed: 'Esta entrega não aguarda mais confirmação',
   list: {
     title: 'Confirmações',
@@ -24,9 +24,9 @@ export const confirmation: typeof englishConfirmation = {
   card: { pending: 'Aguardando confirmação', disputed: 'Problema relatado' },
   actions: {
     sign: 'Assinar neste celular',
-    link: 'Enviar link ou QR code',
+    link: 'Link ou QR code',
     revise: 'Editar e reenviar',
-    offline: 'Links e edições precisam de conexão. A assinatura neste celular funciona offline.',
+    offline: 'Links e edições precisam de conexão.',
   },
   dispute: { title: 'Problema relatado', quote: '“{{note}}”' },
   revise: {
@@ -60,6 +60,7 @@ export const confirmation: typeof englishConfirmation = {
     qrCode: 'QR code do link de confirmação',
     expiry: 'Uso único, até {{time}}',
     share: 'Compartilhar link',
+    close: 'Fechar',
     shareMessage: '{{name}}, confirme os EPIs que você recebeu de {{company}}: {{url}}',
     shareError: 'Não foi possível compartilhar o link. Tente de novo ou mostre o QR code.',
     offline: 'Criar um link precisa de conexão.',
@@ -67,12 +68,11 @@ export const confirmation: typeof englishConfirmation = {
     disputed: '{{name}} relatou um problema',
   },
   access: {
-    title: 'Acesso ao app',
     none: 'Sem conta no app',
     noneDetail: 'Assina no seu celular ou por link',
     invited: 'Convite enviado',
     expired: 'Convite expirado',
-    validUntil: 'válido até {{date}}',
+    validUntil: 'Válido até {{date}}',
     linked: 'Tem conta no app',
     linkedDetail: 'Confirma as entregas no próprio celular',
     offline: 'Convites precisam de conexão.',

@@ -25,10 +25,4 @@ export const dashboard: typeof english = {
     },
     overdue: { title: 'Nada está vencido', message: 'Nenhum EPI em uso passou da data de troca.' },
   },
-  pending: {
-    deliveryCount_one: '{{count, number}} entrega',
-    deliveryCount_other: '{{count, number}} entregas',
-    emptyTitle: 'Nenhuma confirmação pendente',
-    emptyMessage: 'As entregas ficam aqui até o funcionário confirmar.',
-  },
 };

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Delivery } from '../../src/domain/types';
+import { inviteAccount, type AccountDetails, type ServerAccess } from './accounts';
+import type { ApiClient } from './ApiClient';
+import type { PpeFileBuilder } from './PpeFileBuilder';
+
+/** Gives the employee an account and returns a company client signed in as them. */
+export async function createEmployeeAccount(
+  server: ServerAccess,
+  companyApi: ApiClient,
+  { employee }: PpeFileBuilder,
+  account: AccountDetails,
+): Promise<ApiClient> {
+  const membership = { role: 'employee', employeeId: employee.id } as const;
+  const api = await inviteAccount(server, companyApi, account, membership);
+  return api.forCompany(employee.companyId);
+}
+
+export function confirmDelivery(employeeApi: ApiClient, { id, revision }: Delivery) {
+  return employeeApi.post<Delivery>(`/deliveries/${id}/confirmation`, { revision });
+}
+
+export function disputeDelivery(employeeApi: ApiClient, { id, revision }: Delivery, note: string) {
+  return employeeApi.post<Delivery>(`/deliveries/${id}/dispute`, { revision, note });
+}
+
+/** Resends `delivery`, which must replace no line, with `quantity` on each of its lines. */
+export function reviseQuantity(companyApi: ApiClient, delivery: Delivery, quantity: number) {
+  const { id, revision, deliveredAt, lines } = delivery;
+  return companyApi.post<Delivery>(`/deliveries/${id}/revisions`, {
+    revision,
+    deliveredAt,
+    lines: lines.map(({ ppeItemId, size }) => ({ id: randomUUID(), ppeItemId, size, quantity })),
+  });
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DraftSource, DraftState } from '../../components/deliveries/draftSource';
+import { getFailureMessage } from '../../components/ppeFile/recordTexts';
+import { restoreDraftLines } from '../../domain/queueDraft';
+import type { PpeFile } from '../../domain/types';
+import { selectQueueEntry, useAppSelector } from '../../store';
+
+/** Returns the draft of a failed delivery, whose effects `file` does not include. */
+export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftState {
+  const { t } = useTranslation('sync');
+  const { t: translatePpeFile } = useTranslation('ppeFile');
+  const entry = useAppSelector(state =>
+    source.kind === 'queueEntry' ? selectQueueEntry(state, source.entryId) : undefined,
+  );
+  if (entry?.kind !== 'delivery' || entry.state.status !== 'failed') {
+    return { failure: { message: t('editUnavailable.notFailed') } };
+  }
+  return {
+    draft: {
+      source,
+      title: t('edit.deliveryTitle'),
+      notice: {
+        title: t('edit.notSent'),
+        message: getFailureMessage(translatePpeFile, entry.state.failure),
+      },
+      file,
+      lines: restoreDraftLines(entry, file),
+      deliveredAt: entry.input.deliveredAt,
+      confirmMethod: entry.input.confirmMethod,
+    },
+  };
+}
