@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { stackOptions } from './stackOptions';
@@ -12,6 +13,7 @@ export function AuthNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,13 +11,13 @@ import {
   showToast,
   usePendingPress,
 } from '../../components/ui';
-import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { register, useAppDispatch } from '../../store';
 import { useCreateRegistrationCodeMutation } from '../../store/api';
 import { spacing } from '../../styles';
 import { AuthLayout } from './AuthLayout';
 import { createRegistrationSchema, MIN_PASSWORD_LENGTH } from './authSchemas';
+import { NAME_INPUT_PROPS } from './nameInputProps';
 
 interface RegistrationStepProps {
   email: string;
@@ -91,15 +91,10 @@ export function RegistrationStep({ email, onChangeEmail, onBack }: RegistrationS
         </View>
       </View>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={form.control}
         name="name"
         label={t('registration.name')}
-        icon="account-outline"
-        autoComplete="name"
-        autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField

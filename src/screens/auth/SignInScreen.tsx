@@ -68,7 +68,18 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         style={styles.submit}
         testID="sign-in-submit"
       />
-      <View style={styles.registration}>
+      <View style={styles.prompt}>
+        <Text variant="secondary" color="textSecondary">
+          {t('signIn.invited')}
+        </Text>
+        <Button
+          variant="text"
+          size="small"
+          label={t('signIn.enterCode')}
+          onPress={() => navigation.navigate('AcceptInvitation')}
+        />
+      </View>
+      <View style={[styles.prompt, styles.registration]}>
         <Text variant="secondary" color="textSecondary">
           {t('signIn.newHere')}
         </Text>
@@ -85,12 +96,12 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
 
 const styles = StyleSheet.create({
   submit: { marginTop: spacing.sm },
-  registration: {
+  prompt: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,
-    marginTop: 'auto',
   },
+  registration: { marginTop: 'auto' },
 });

@@ -27,3 +27,18 @@ export function createRegistrationSchema(t: TFunction<'auth'>) {
       .min(MIN_PASSWORD_LENGTH, t('errors.passwordTooShort', { limit: MIN_PASSWORD_LENGTH })),
   });
 }
+
+export interface InvitationValues {
+  email: string;
+  code: string;
+  name: string;
+  password: string;
+}
+
+/** An existing account gives no name, and its password has no minimum length. */
+export function createInvitationSchema(t: TFunction<'auth'>, isNewAccount: boolean) {
+  const registration = createRegistrationSchema(t).shape;
+  return isNewAccount
+    ? createEmailSchema(t).extend(registration)
+    : createSignInSchema(t).extend({ code: registration.code, name: z.string() });
+}

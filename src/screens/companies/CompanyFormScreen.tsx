@@ -7,9 +7,7 @@ import { CompanyEditor } from './CompanyEditor';
 export function CompanyFormScreen({
   navigation,
   route,
-}: {
-  route: RouteProp<SharedStackParams, 'CompanyForm'>;
-}) {
+}: StackScreenProps<SharedStackParams, 'CompanyForm'>) {
   return route.params ? (
     <CompanyEditor companyId={route.params.companyId} onBack={navigation.goBack} />
   ) : (

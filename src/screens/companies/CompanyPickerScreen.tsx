@@ -30,7 +30,7 @@ import { CompanyCard } from './CompanyCard';
 
 export function CompanyPickerScreen() {
   const navigation = useNavigation();
-  const { t } = useTranslation('companies');
+  const { t } = useTranslation(['companies', 'auth']);
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectCurrentUser);
   const activeScope = useAppSelector(selectActiveScope);
@@ -44,6 +44,12 @@ export function CompanyPickerScreen() {
         onPress: () => navigation.navigate('CompanyForm'),
       }
     : undefined;
+
+  const invitationAction = {
+    label: t('auth:invitation.open'),
+    icon: 'email-open-outline' as const,
+    onPress: () => navigation.navigate('AcceptInvitation'),
+  };
 
   function selectScope(scope: Scope) {
     if (isSameScope(scope, activeScope)) {
@@ -88,7 +94,8 @@ export function CompanyPickerScreen() {
         satelliteIcons={['account-hard-hat-outline', 'hard-hat']}
         title={t('picker.emptyTitle')}
         message={t(createAction ? 'picker.emptyMessage' : 'picker.emptyMessageWithoutPermission')}
-        action={createAction}
+        action={createAction ?? invitationAction}
+        secondaryAction={createAction && invitationAction}
       />
     );
   }
@@ -134,6 +141,7 @@ export function CompanyPickerScreen() {
           onPress={companies.loadMore}
         />
       )}
+      {companies.items.length > 0 && <Button {...invitationAction} variant="text" size="medium" />}
     </Screen>
   );
 }

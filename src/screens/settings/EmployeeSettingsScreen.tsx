@@ -18,6 +18,7 @@ import { useGetEmployeeQuery } from '../../store/api';
 import { joinDetails } from '../../utils/joinDetails';
 import { AccountCard } from './AccountCard';
 import { DeviceSettings } from './DeviceSettings';
+import { InvitationCodeRow } from './InvitationCodeRow';
 
 export function EmployeeSettingsScreen({ navigation }: EmployeeTabProps<'MySettings'>) {
   const { t } = useTranslation('settings');
@@ -49,6 +50,7 @@ export function EmployeeSettingsScreen({ navigation }: EmployeeTabProps<'MySetti
             onPress={() => navigation.navigate('CompanyPicker')}
           />
         )}
+        <InvitationCodeRow />
       </CardGroup>
       <DeviceSettings />
     </Screen>

@@ -1,5 +1,6 @@
 import type {
   CompanyList,
+  InvitationAcceptanceInput,
   LoginInput,
   RegistrationInput,
   TokenPair,
@@ -84,13 +85,36 @@ export function register(registrationInput: RegistrationInput): AppThunk<Promise
   };
 }
 
+/** Joins the invitation's company, and signs in unless already signed in. Rejects as signIn does. */
+export function acceptInvitation(
+  invitationAcceptanceInput: InvitationAcceptanceInput,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { session }) => {
+    const request = api.endpoints.acceptInvitation.initiate(
+      { invitationAcceptanceInput },
+      { track: false },
+    );
+    const tokens = await dispatch(request).unwrap();
+    if (session === null) {
+      await dispatch(signInWithTokens(tokens));
+    } else {
+      // The current session continues, so the one that the acceptance created is revoked.
+      dispatch(revokeTokens(tokens));
+      await session.syncEngine.refresh();
+    }
+  };
+}
+
+function revokeTokens({ refreshToken }: TokenPair) {
+  return api.endpoints.logOut.initiate({ refreshTokenInput: { refreshToken } }, { track: false });
+}
+
 /** Works offline and never rejects. Unsent entries stay stored for this user's next sign-in. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { session }) => {
     await dispatch(endSession({ hasSessionExpired: false }));
     if (session !== null) {
-      const refreshTokenInput = { refreshToken: session.tokens.refreshToken };
-      dispatch(api.endpoints.logOut.initiate({ refreshTokenInput }, { track: false }));
+      dispatch(revokeTokens(session.tokens));
     }
   };
 }
