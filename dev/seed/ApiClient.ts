@@ -39,6 +39,15 @@ export class ApiClient {
     return this.post('/deliveries', form);
   }
 
+  async download(path: string): Promise<Buffer> {
+    const headers = { Authorization: `Bearer ${this.accessToken}` };
+    const response = await fetch(this.baseUrl + path, { headers });
+    if (!response.ok) {
+      throw new Error(`GET ${path} returned ${response.status}`);
+    }
+    return Buffer.from(await response.arrayBuffer());
+  }
+
   private async sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(this.baseUrl + path, {

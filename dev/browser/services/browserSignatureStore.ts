@@ -39,17 +39,20 @@ async function loadSignature(fileName: string): Promise<Blob> {
   return blob;
 }
 
+/** Stores the SVG inside the DOM element `view` as a PNG, and resolves to its file name. */
+export async function captureSvgSignature(view: unknown): Promise<string> {
+  const svg = view instanceof HTMLElement ? view.querySelector('svg') : null;
+  if (svg === null) {
+    throw new Error('captureSignature: view must contain an <Svg>');
+  }
+  const fileName = `${createUuid()}.png`;
+  await set(fileName, await rasterizeSvg(svg), signatureDatabase);
+  return fileName;
+}
+
 export const browserSignatureStore: SignatureStore = {
-  async captureSignature(view) {
-    // With react-native-web, a View's ref is its DOM element.
-    const svg = view instanceof HTMLElement ? view.querySelector('svg') : null;
-    if (svg === null) {
-      throw new Error('captureSignature: view must contain an <Svg>');
-    }
-    const fileName = `${createUuid()}.png`;
-    await set(fileName, await rasterizeSvg(svg), signatureDatabase);
-    return fileName;
-  },
+  // With react-native-web, a View's ref is its DOM element.
+  captureSignature: captureSvgSignature,
   getSignatureUri: async fileName => URL.createObjectURL(await loadSignature(fileName)),
   deleteSignature: fileName => del(fileName, signatureDatabase),
 };
