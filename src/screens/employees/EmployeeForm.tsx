@@ -6,7 +6,14 @@ import { useTranslation } from 'react-i18next';
 
 import { isSharedEmailError } from '../../components/employees/inviteEmail';
 import { showFormError } from '../../components/form';
-import { Button, ConfirmationSheet, Screen, ScreenHeader, showToast } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  ConfirmationSheet,
+  Screen,
+  ScreenHeader,
+  showToast,
+} from '../../components/ui';
 import { formatPhone } from '../../domain/phone';
 import type { Company, Employee } from '../../domain/types';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -48,7 +55,7 @@ export function EmployeeForm({ company, employee, failedInput, onSaved }: Employ
       unitId: initialValues?.unitId ?? defaultUnit?.id ?? '',
       phone: initialValues?.phone ? formatPhone(initialValues.phone, company.country) : '',
       hireDate: initialValues ? (initialValues.hireDate ?? '') : today,
-      inviteEmail: '',
+      inviteEmail: failedInput?.inviteEmail ?? '',
     },
   });
   const { allowRemoval, discardSheetProps } = useDiscardConfirmation(form.formState.isDirty);
