@@ -4,13 +4,15 @@ import type { DraftLine } from './deliveryDraft';
 import type { LineClosing } from './lineClosing';
 import type { Delivery, DeliveryLine, PpeFile, PpeReturn } from './types';
 
+type DeliveryContent = Pick<Delivery, 'id' | 'deliveredAt' | 'lines'>;
+
 /** The starting point of an edit: the delivery's lines, and the file as if it were undone. */
 export interface RevisionDraft {
   lines: DraftLine[];
   file: PpeFile;
 }
 
-function findReplacedLine(lineId: string, deliveries: readonly Delivery[]) {
+function findReplacedLine(lineId: string, deliveries: readonly DeliveryContent[]) {
   for (const { lines, deliveredAt } of deliveries) {
     const line = lines.find(({ id }) => id === lineId);
     if (line !== undefined) {
@@ -19,7 +21,10 @@ function findReplacedLine(lineId: string, deliveries: readonly Delivery[]) {
   }
 }
 
-function restoreClosing(ppeReturn: PpeReturn, deliveries: readonly Delivery[]): LineClosing | null {
+function restoreClosing(
+  ppeReturn: PpeReturn,
+  deliveries: readonly DeliveryContent[],
+): LineClosing | null {
   const { lineId, quantity, reason, condition } = ppeReturn;
   const line = findReplacedLine(lineId, deliveries);
   if (line === undefined) {
@@ -34,7 +39,7 @@ function restoreClosing(ppeReturn: PpeReturn, deliveries: readonly Delivery[]): 
   };
 }
 
-function restoreDraftLine(line: DeliveryLine, deliveries: readonly Delivery[]): DraftLine {
+function restoreDraftLine(line: DeliveryLine, deliveries: readonly DeliveryContent[]): DraftLine {
   const { ppeItemId, itemName, category, certificateNo, quantity, size, productExpiry } = line;
   return {
     id: createUuid(),
@@ -55,9 +60,9 @@ function restoreDraftLine(line: DeliveryLine, deliveries: readonly Delivery[]): 
  * while `knownDeliveries` lacks a line that `delivery` replaced.
  */
 export function createRevisionDraft(
-  delivery: Delivery,
+  delivery: DeliveryContent,
   file: PpeFile,
-  knownDeliveries: readonly Delivery[],
+  knownDeliveries: readonly DeliveryContent[],
 ): RevisionDraft | undefined {
   const lines = delivery.lines.map(line => restoreDraftLine(line, knownDeliveries));
   const reopenedLines = lines.flatMap(line => line.closing?.line ?? []);
