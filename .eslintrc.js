@@ -3,11 +3,13 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  'react-native-background-fetch',
   'react-native-bootsplash',
   'react-native-device-info',
   'react-native-geolocation-service',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-notify-kit',
   'react-native-permissions',
   'react-native-view-shot',
 ];

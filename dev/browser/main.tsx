@@ -2,11 +2,14 @@ import './setup';
 
 import { createRoot } from 'react-dom/client';
 
-import { App } from '../../src/App';
+import { App, initializeApp } from '../../src/App';
 import { browserServices } from './services/browserServices';
+import { installTestHooks } from './testHooks';
 
 const rootElement = document.getElementById('root');
 if (rootElement === null) {
   throw new Error('index.html has no element with the id "root"');
 }
-createRoot(rootElement).render(<App services={browserServices} />);
+const store = initializeApp(browserServices);
+installTestHooks(store);
+createRoot(rootElement).render(<App services={browserServices} store={store} />);

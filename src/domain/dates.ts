@@ -49,14 +49,19 @@ export function getMillisecondsUntilMidnight(now: number, timeZone: string): num
   return DAY_MS - (getWallClockTime(now, timeZone) % DAY_MS);
 }
 
+/** Returns the time of noon on `date` in `timeZone`, in milliseconds since the epoch. */
+export function getNoonTime(date: CalendarDate, timeZone: string): number {
+  const utcNoon = Date.parse(date) + DAY_MS / 2;
+  const offset = getWallClockTime(utcNoon, timeZone) - utcNoon;
+  return utcNoon - offset;
+}
+
 /** Returns the ISO timestamp to record for a chosen `date`: `now` for today, otherwise local noon. */
 export function getTimestampForDate(date: CalendarDate, timeZone: string, now: number): string {
   if (date === getCalendarDate(now, timeZone)) {
     return new Date(now).toISOString();
   }
-  const utcNoon = Date.parse(date) + DAY_MS / 2;
-  const offset = getWallClockTime(utcNoon, timeZone) - utcNoon;
-  return new Date(utcNoon - offset).toISOString();
+  return new Date(getNoonTime(date, timeZone)).toISOString();
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

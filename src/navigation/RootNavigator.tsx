@@ -5,6 +5,7 @@ import { selectAuthStatus, selectEmployeeScope, useAppSelector } from '../store'
 import { useTheme } from '../styles';
 import { AuthNavigator } from './AuthNavigator';
 import { EmployeeNavigator } from './EmployeeNavigator';
+import { NotificationOpener } from './NotificationOpener';
 import { StaffNavigator } from './StaffNavigator';
 
 export function RootNavigator() {
@@ -26,6 +27,7 @@ export function RootNavigator() {
       onReady={() => splashScreen.hide()}
     >
       {authStatus === 'signedIn' ? <SignedInNavigator /> : <AuthNavigator />}
+      {authStatus === 'signedIn' && <NotificationOpener />}
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '../services/AppServices';
 import { api } from './api/api';
+import { handleSystemNotificationPress } from './push/notificationThunks';
 import { createRootReducer } from './rootReducer';
 import { restoreSession } from './session/authThunks';
 import { employeeScopeSelected, scopeSelected } from './slices/activeScope';
@@ -17,6 +18,7 @@ export function createAppStore(services: AppServices) {
   const context: StoreContext = {
     services,
     session: null,
+    sessionRestoration: Promise.resolve(),
     sessionCleanup: Promise.resolve(),
     isDisposed: false,
   };
@@ -41,11 +43,20 @@ export function createAppStore(services: AppServices) {
         serializableCheck: false,
       }).concat(api.middleware, listener.middleware),
   });
-  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  let handleRehydration = () => {};
+  context.sessionRestoration = new Promise(resolve => {
+    handleRehydration = () => resolve(store.dispatch(restoreSession()));
+  });
+  const persistor = persistStore(store, null, handleRehydration);
+  store.subscribe(() => context.session?.notifier.updateReminders());
+  const unsubscribeFromPresses = services.pushGateway.onNotificationPress(data =>
+    store.dispatch(handleSystemNotificationPress(data)),
+  );
 
   /** Stops every request and timer without signing out, and completes the pending writes. */
   async function dispose(): Promise<void> {
     context.isDisposed = true;
+    unsubscribeFromPresses();
     await context.session?.stop();
     await context.sessionCleanup;
     store.dispatch(api.util.resetApiState());

@@ -2,11 +2,15 @@ export { createAppStore, type AppStore } from './createAppStore';
 export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
 export type { AppDispatch, AppThunk, RootState } from './types';
 
-export { register, signIn, signOut } from './session/authThunks';
+export { getNotificationText } from './push/getNotificationText';
+export { changeNotificationPermission, runBackgroundSync } from './push/notificationThunks';
+export { acceptInvitation, register, signIn, signOut } from './session/authThunks';
 export { employeeScopeSelected, scopeSelected, type EmployeeScope } from './slices/activeScope';
 export type { AuthStatus } from './slices/auth';
+export { notificationPressed, pendingTargetCleared } from './slices/notifications';
 export {
   languageSelected,
+  permissionBannerRetired,
   themeSelected,
   type LanguagePreference,
   type ThemePreference,
@@ -25,6 +29,7 @@ export {
   waitForEntryFailure,
 } from './sync/queueThunks';
 
+export * from './selectors/notifications';
 export * from './selectors/ppeFiles';
 export * from './selectors/queue';
 export * from './selectors/scope';

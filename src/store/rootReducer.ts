@@ -6,6 +6,7 @@ import { baseApi } from './api/baseApi';
 import { activeScopeSlice } from './slices/activeScope';
 import { authSlice } from './slices/auth';
 import { connectionSlice } from './slices/connection';
+import { notificationsSlice } from './slices/notifications';
 import { preferencesSlice } from './slices/preferences';
 import { createResponseCacheReducer } from './slices/responseCache';
 import { snapshotSlice } from './slices/snapshot';
@@ -27,6 +28,7 @@ export function createRootReducer(storage: KeyValueStore) {
     api: baseApi.reducer,
     auth: authSlice.reducer,
     connection: connectionSlice.reducer,
+    notifications: notificationsSlice.reducer,
     snapshot: snapshotSlice.reducer,
     syncQueue: syncQueueSlice.reducer,
     activeScope: persistSlice('activeScope', activeScopeSlice.reducer),

@@ -3,6 +3,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { AppServices } from '../services/AppServices';
 import type { AuthTokens } from '../services/TokenStore';
 import type { ApiResult } from './api/httpClient';
+import type { Notifier } from './push/notifier';
 import type { createRootReducer } from './rootReducer';
 import type { QueueStorage } from './storage/queueStorage';
 import type { SnapshotStorage } from './storage/snapshotStorage';
@@ -18,6 +19,7 @@ export interface Session {
   queueStorage: QueueStorage;
   snapshotStorage: SnapshotStorage;
   syncEngine: SyncEngine;
+  notifier: Notifier;
   /** Signs out because the server refused the tokens. */
   expire(): void;
   /** Aborts the requests and timers. Resolves when the session writes nothing further. */
@@ -28,6 +30,8 @@ export interface Session {
 export interface StoreContext {
   services: AppServices;
   session: Session | null;
+  /** Resolves when the stored session is resumed, or found missing. */
+  sessionRestoration: Promise<void>;
   /** Resolves when the previous session's data is deleted. */
   sessionCleanup: Promise<void>;
   isDisposed: boolean;

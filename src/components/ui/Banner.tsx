@@ -1,6 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, spacing, useIsCompactLayout, useTheme, type Tone } from '../../styles';
+import {
+  iconSizes,
+  radius,
+  sizes,
+  spacing,
+  useIsCompactLayout,
+  useTheme,
+  type Tone,
+} from '../../styles';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,22 +21,38 @@ interface BannerProps {
   title?: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button, and moves `action` under the message. */
+  onDismiss?: () => void;
   testID?: string;
 }
 
-export function Banner({ tone = 'primary', icon, title, message, action, testID }: BannerProps) {
+export function Banner({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  action,
+  onDismiss,
+  testID,
+}: BannerProps) {
   const { colors } = useTheme();
-  const isCompact = useIsCompactLayout();
+  const { t } = useTranslation();
+  const isStacked = useIsCompactLayout() || onDismiss !== undefined;
   return (
     <View
       testID={testID}
-      style={[styles.banner, !isCompact && styles.row, { backgroundColor: colors[`${tone}Tint`] }]}
+      style={[styles.banner, !isStacked && styles.row, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <View
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
         aria-live="polite"
-        style={[styles.row, styles.content, !isCompact && styles.fill]}
+        style={[
+          styles.row,
+          styles.content,
+          !isStacked && styles.fill,
+          onDismiss && styles.dismissible,
+        ]}
       >
         {icon && <Icon name={icon} color={tone} />}
         <Text variant="secondary" color={tone} style={styles.fill}>
@@ -40,11 +66,19 @@ export function Banner({ tone = 'primary', icon, title, message, action, testID 
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, onDismiss && styles.indentedAction]}
+        >
           <Text variant="secondaryStrong" color={tone} align="right">
             {action.label}
           </Text>
         </Touchable>
+      )}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton variant="plain" icon="close" label={t('actions.close')} onPress={onDismiss} />
+        </View>
       )}
     </View>
   );
@@ -55,5 +89,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: { minHeight: sizes.tile, paddingVertical: spacing.sm },
   fill: { flex: 1 },
+  dismissible: { paddingTop: spacing.md, paddingRight: spacing.xxl, paddingBottom: 0 },
+  dismiss: { position: 'absolute', top: 0, right: 0 },
+  indentedAction: { alignSelf: 'flex-start', marginLeft: iconSizes.md + spacing.sm },
   action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
 });

@@ -1,4 +1,5 @@
-import { borderWidths, createThemedStyles, opacities, radius, sizes } from '../../styles';
+import { borderWidths, createThemedStyles, opacities, radius, sizes, spacing } from '../../styles';
+import { Counter } from './Counter';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { usePendingPress } from './usePendingPress';
@@ -11,6 +12,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: keyof typeof ICON_COLORS;
+  /** Shown over the corner when positive. `label` must state it. */
+  count?: number;
   disabled?: boolean;
   testID?: string;
 }
@@ -20,6 +23,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'outlined',
+  count = 0,
   disabled = false,
   testID,
 }: IconButtonProps) {
@@ -35,6 +39,7 @@ export function IconButton({
       style={[styles.button, variant !== 'plain' && styles[variant], isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={ICON_COLORS[variant]} />
+      {count > 0 && <Counter count={count} style={styles.counter} />}
     </Touchable>
   );
 }
@@ -53,5 +58,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   tinted: { backgroundColor: colors.primaryTint },
+  counter: { top: -spacing.xs, right: -spacing.xs },
   disabled: { opacity: opacities.disabled },
 }));

@@ -11,11 +11,10 @@ import {
   spacing,
   useTheme,
 } from '../../styles';
+import { Counter } from './Counter';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 /** Returns the `tabBarIcon` option of a tab that shows the icon `name`. */
 export function createTabBarIcon(name: IconName) {
@@ -66,13 +65,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
           >
             <View style={[styles.pill, focused && styles.activePill]}>
               {options.tabBarIcon?.({ focused, color: colors[color], size: iconSizes.md })}
-              {badge ? (
-                <View style={styles.badge}>
-                  <Text variant="captionStrong" color="onCounter" allowFontScaling={false}>
-                    {Number(badge) > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge}
-                  </Text>
-                </View>
-              ) : null}
+              {badge ? <Counter count={Number(badge)} style={styles.badge} /> : null}
             </View>
             <Text
               variant="caption"
@@ -112,16 +105,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
   },
   activePill: { backgroundColor: colors.primaryTint },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    left: '54%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.counter,
-    height: sizes.counter,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.full,
-    backgroundColor: colors.counterBackground,
-  },
+  badge: { top: -spacing.xs, left: '54%' },
 }));

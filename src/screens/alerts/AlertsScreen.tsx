@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CertificateAlertRow } from '../../components/alerts/CertificateAlertRow';
 import { DueLineRow } from '../../components/alerts/DueLineRow';
+import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { useLineActions } from '../../components/returns/useLineActions';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
@@ -89,7 +90,12 @@ export function AlertsScreen() {
     <Screen
       scrollable={false}
       header={<TabHeader title={t('title')} />}
-      banner={errorBanner || <SyncBanner />}
+      banner={
+        <>
+          {errorBanner || <SyncBanner />}
+          <PermissionBanner />
+        </>
+      }
       toolbar={
         <SegmentedControl
           accessibilityLabel={t('urgencyFilter')}

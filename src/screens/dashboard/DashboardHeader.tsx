@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { InboxButton } from '../../components/notifications/InboxButton';
 import { Avatar, TabHeader, Touchable } from '../../components/ui';
 import {
   selectActiveCompany,
@@ -28,15 +29,18 @@ export function DashboardHeader() {
       titleAccessibilityLabel={t('switchScope', { scope: joinDetails(company?.name, title) })}
       onTitlePress={() => navigation.navigate('CompanyPicker')}
       action={
-        user && (
-          <Touchable
-            aria-label={t('openSettings')}
-            onPress={() => navigation.navigate('Settings')}
-            style={styles.avatarButton}
-          >
-            <Avatar name={user.name} />
-          </Touchable>
-        )
+        <>
+          <InboxButton />
+          {user && (
+            <Touchable
+              aria-label={t('openSettings')}
+              onPress={() => navigation.navigate('Settings')}
+              style={styles.avatarButton}
+            >
+              <Avatar name={user.name} />
+            </Touchable>
+          )}
+        </>
       }
     />
   );

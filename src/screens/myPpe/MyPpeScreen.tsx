@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { InboxButton } from '../../components/notifications/InboxButton';
+import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Screen, TabHeader } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -8,12 +10,15 @@ import { selectCurrentUser, useAppSelector } from '../../store';
 import { LoadingState } from './LoadingState';
 import { MyPpeContent } from './MyPpeContent';
 import { useMyRecord } from './useMyRecord';
+import { useMyTimeline } from './useMyTimeline';
 
 export function MyPpeScreen({ navigation }: EmployeeTabProps<'MyPpe'>) {
   const { t } = useTranslation(['myPpe', 'companies']);
   const user = useAppSelector(selectCurrentUser);
   const { record, error, refetch } = useMyRecord();
   const { onRefresh } = useRefresh();
+  // Loading the timeline here caches it, so History and the deliveries also open offline.
+  useMyTimeline();
 
   return (
     <Screen
@@ -22,11 +27,13 @@ export function MyPpeScreen({ navigation }: EmployeeTabProps<'MyPpe'>) {
         <TabHeader
           overline={t('companies:picker.greeting', { name: user?.name.split(' ')[0] })}
           title={t('tabs.myPpe')}
+          action={<InboxButton />}
         />
       }
       banner={<SyncBanner />}
       onRefresh={onRefresh}
     >
+      <PermissionBanner />
       {record ? (
         <MyPpeContent
           {...record}

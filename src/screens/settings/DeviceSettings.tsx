@@ -12,11 +12,12 @@ import {
   useAppSelector,
   type LanguagePreference,
 } from '../../store';
+import { NotificationPermissionCard } from './NotificationPermissionCard';
 import { SignOutButton } from './SignOutButton';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
-/** The settings that every role has: language, theme and sign-out. */
+/** The settings that every role has: notifications, language, theme and sign-out. */
 export function DeviceSettings() {
   const { t } = useTranslation('settings');
   const { deviceInfo } = useServices();
@@ -27,6 +28,7 @@ export function DeviceSettings() {
   return (
     <>
       <SectionHeader title={t('device')} />
+      <NotificationPermissionCard />
       <Card>
         <SegmentedControl<LanguagePreference>
           label={t('language')}

@@ -7,11 +7,13 @@ import {
   type GetDeliverySignatureApiArg,
   type ListAlertsApiArg,
   type ListTimelineEntriesApiArg,
+  type NotificationList,
   type TimelineEntryList,
 } from './generatedApi';
 
 export const MAX_PAGE_SIZE = 200;
 const TIMELINE_PAGE_SIZE = 20;
+const NOTIFICATION_PAGE_SIZE = 30;
 
 type Filter<Arguments> = Omit<Arguments, 'cursor' | 'limit'>;
 type PageCursor = string | null;
@@ -39,6 +41,7 @@ export const api = generatedApi
       getDelivery: { providesTags: ['History'], extraOptions: historyCache },
       listInvitations: { providesTags: ['Invitation'] },
 
+      markNotificationsRead: { invalidatesTags: ['Notification'] },
       createCompany: { invalidatesTags: ['Company'] },
       updateCompany: companyMutation,
       createUnit: companyMutation,
@@ -92,6 +95,19 @@ export const api = generatedApi
         }),
         providesTags: ['Alert'],
         extraOptions: listCache,
+      }),
+      listNotificationPages: build.infiniteQuery<NotificationList, void, PageCursor>({
+        infiniteQueryOptions: cursorPaging,
+        query: ({ pageParam }) => ({
+          url: '/me/notifications',
+          params: { cursor: pageParam ?? undefined, limit: NOTIFICATION_PAGE_SIZE },
+        }),
+        providesTags: ['Notification'],
+        extraOptions: listCache,
+      }),
+      /** A mutation, so that the response bypasses both caches. */
+      fetchNewestNotifications: build.mutation<NotificationList, number>({
+        query: limit => ({ url: '/me/notifications', params: { limit } }),
       }),
       /** Gives a data URI for <Image>, which cannot refresh an expired bearer token itself. */
       getSignatureDataUri: build.query<string, GetDeliverySignatureApiArg>({

@@ -5,6 +5,7 @@ import { api } from '../api/api';
 import { sendAuthorizedRequest } from '../api/requests';
 import { selectActiveScope } from '../selectors/scope';
 import type { AppThunk, Session } from '../types';
+import { loadNotificationPermission } from './notificationThunks';
 
 /** Refetches what the screens show of `companyId`, or of any company when it is undefined. */
 function refetchCompany(session: Session, companyId?: string): AppThunk {
@@ -42,6 +43,7 @@ export function startLiveUpdates(session: Session): AppThunk<() => void> {
         case 'notifications_changed':
           // The daily job opens alerts without changing the snapshot.
           dispatch(api.util.invalidateTags(['Notification', 'Alert']));
+          session.notifier.displayNewNotifications();
           break;
         case 'memberships_changed':
           session.syncEngine.refresh();
@@ -59,11 +61,15 @@ export function startLiveUpdates(session: Session): AppThunk<() => void> {
       if (appState === 'background') {
         isInBackground = true;
         pushGateway.unregister();
-      } else if (appState === 'active' && isInBackground) {
-        isInBackground = false;
-        registerToken();
+      } else if (appState === 'active') {
+        dispatch(loadNotificationPermission());
+        if (isInBackground) {
+          isInBackground = false;
+          registerToken();
+        }
       }
     });
+    dispatch(loadNotificationPermission());
     registerToken();
 
     return () => {

@@ -2,9 +2,11 @@ import type { User } from '../../domain/types';
 import type { AuthTokens } from '../../services/TokenStore';
 import { api } from '../api/api';
 import { startLiveUpdates } from '../push/liveUpdates';
+import { createNotifier } from '../push/notifier';
 import { signedOut, userLoaded } from '../slices/auth';
 import { snapshotRestored } from '../slices/snapshot';
 import { entriesAdded } from '../slices/syncQueue';
+import { createNotificationStorage } from '../storage/notificationStorage';
 import { createQueueStorage } from '../storage/queueStorage';
 import { clearStoredSnapshot, createSnapshotStorage } from '../storage/snapshotStorage';
 import { createUserStorage } from '../storage/userStorage';
@@ -43,22 +45,24 @@ export function startSession(user: User, tokens: AuthTokens): AppThunk<Promise<v
       getState,
       services: context.services,
     });
+    const notifier = createNotifier({ dispatch, getState, signal, services: context.services });
     const unsubscribe = subscribeToSyncTriggers(syncEngine, context.services.networkMonitor);
     const session: Session = {
       ...resources,
       tokens,
       tokenRefresh: null,
       syncEngine,
+      notifier,
       expire() {
         if (!signal.aborted) {
           dispatch(endSession({ hasSessionExpired: true }));
         }
       },
-      stop() {
+      async stop() {
         unsubscribe();
         stopLiveUpdates();
         controller.abort();
-        return syncEngine.stop();
+        await Promise.all([syncEngine.stop(), notifier.waitUntilIdle()]);
       },
     };
     context.session = session;
@@ -73,10 +77,10 @@ export function startSession(user: User, tokens: AuthTokens): AppThunk<Promise<v
   };
 }
 
-/** Signs out at once, then deletes the tokens, the user and the snapshot. Queue entries stay stored. */
+/** Signs out at once, then deletes the tokens, the user, the snapshot and the notifications. Queue entries stay stored. */
 export function endSession(reason: { hasSessionExpired: boolean }): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
-    const { tokenStore, keyValueStore } = context.services;
+    const { tokenStore, keyValueStore, pushGateway } = context.services;
     const stopping = context.session?.stop();
     context.session = null;
     dispatch(signedOut(reason));
@@ -87,6 +91,8 @@ export function endSession(reason: { hasSessionExpired: boolean }): AppThunk<Pro
         tokenStore.clearTokens().catch(console.warn),
         createUserStorage(keyValueStore).clearUser().catch(console.warn),
         clearStoredSnapshot(keyValueStore).catch(console.warn),
+        createNotificationStorage(keyValueStore).clearHandledIds().catch(console.warn),
+        pushGateway.cancelNotifications().catch(console.warn),
       ]);
     });
     return context.sessionCleanup;

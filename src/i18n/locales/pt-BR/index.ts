@@ -9,6 +9,7 @@ import { deliveries } from './deliveries';
 import { domain } from './domain';
 import { employees } from './employees';
 import { myPpe } from './myPpe';
+import { notifications } from './notifications';
 import { ppeFile } from './ppeFile';
 import { returns } from './returns';
 import { settings } from './settings';
@@ -26,6 +27,7 @@ export const ptBR = {
   domain,
   employees,
   myPpe,
+  notifications,
   ppeFile,
   returns,
   settings,
