@@ -43,7 +43,9 @@ type Server struct {
 	t      *testing.T
 	app    *fiber.App
 	router routers.Router
-	now    atomic.Pointer[time.Time]
+	// dependencies are those of app, for StartReplica.
+	dependencies httpapi.Dependencies
+	now          atomic.Pointer[time.Time]
 }
 
 // NewServer marks t as parallel and returns a Server. Each option may change its dependencies.
@@ -80,6 +82,7 @@ func NewSerialServer(t *testing.T, options ...func(*httpapi.Dependencies)) *Serv
 	for _, option := range options {
 		option(&dependencies)
 	}
+	server.dependencies = dependencies
 	server.app, err = httpapi.NewApp(dependencies)
 	require.NoError(t, err)
 	return server

@@ -24,10 +24,10 @@ type content struct {
 }
 
 // NotifyDeliveryPending notifies the employee's account, if any, once per revision of delivery.
-// An employee who recorded delivery cannot confirm it by account and is not notified.
+// An employee who recorded or is revising delivery cannot confirm it by account and is not notified.
 func NotifyDeliveryPending(tx *auditlog.Transaction, delivery model.Delivery) error {
 	return insertNotifications(tx, newDeliveryContent(apitypes.NotificationKindDeliveryPending, delivery),
-		`membership.employee_id = @employeeID AND membership.user_id <> @recorderID`)
+		`membership.employee_id = @employeeID AND membership.user_id NOT IN (@recorderID, @actorID)`)
 }
 
 // NotifyDeliveryConfirmed notifies the recorder of delivery, if still staff.
@@ -64,7 +64,7 @@ func insertNotifications(tx *auditlog.Transaction, notification content, recipie
 			@deliveryRevision, @newAlertCount, @overdueAlertCount, @sequence, @now
 		FROM memberships membership WHERE membership.company_id = @companyID AND `+recipientCondition+`
 		ON DUPLICATE KEY UPDATE notifications.id = notifications.id`, map[string]any{
-		"companyID": tx.Company.ID, "id": model.NewID(), "sequence": tx.Sequence, "now": tx.Now,
+		"companyID": tx.Company.ID, "actorID": tx.Actor.UserID, "id": model.NewID(), "sequence": tx.Sequence, "now": tx.Now,
 		"kind": notification.kind, "employeeID": notification.employeeID, "deliveryID": notification.deliveryID,
 		"deliveryRevision": notification.deliveryRevision, "recorderID": notification.recorderID,
 		"newAlertCount": notification.newAlertCount, "overdueAlertCount": notification.overdueAlertCount,
