@@ -100,7 +100,8 @@ export function createLineInput(line: DraftLine): DeliveryLineInput {
     ppeItemId,
     itemName,
     quantity,
-    size,
+    // An empty size means none. A null would default to the employee's last size.
+    size: size ?? '',
     productExpiry,
     certificateNo: line.certificateNo.trim(),
     lot: line.lot.trim() || null,

@@ -114,7 +114,7 @@ function buildDelivery(entry: QueueEntry & DeliveryOperation, context: HistoryCo
   };
 }
 
-function getUnsentState({ state }: QueueEntry): UnsentState | undefined {
+export function getUnsentState({ state }: QueueEntry): UnsentState | undefined {
   return state.status === 'acknowledged' ? undefined : state;
 }
 

@@ -52,7 +52,6 @@ export function createDeliveryOperation(
       }),
     };
     // The request carries the displayed values, because the catalog can change before it is sent.
-    // An empty size means none; the server would replace a null with the employee's last size.
     return { lineInUse, lineInput: { ...line, ...displayedValues, size: size ?? '' } };
   });
   const acknowledgementVersion = input.acknowledgementVersion ?? acknowledgement.version;

@@ -1,18 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
 
-import { subtractClosedLines } from '../domain/alerts';
-import type { Alert, AlertCounts, AlertKind, AlertUrgency, LineInUse } from '../domain/types';
+import { countAlerts, filterAlerts, subtractClosedLines, type AlertFilter } from '../domain/alerts';
+import type { Alert, AlertCounts, LineInUse } from '../domain/types';
 import {
   selectActiveScope,
+  selectDerivedAlerts,
   selectDueContext,
   selectIsOffline,
-  selectPpeFile,
   selectQueueClosedLines,
+  selectSnapshot,
+  selectToday,
   useAppSelector,
-  type RootState,
 } from '../store';
+import { isOfflineError } from '../store/api';
 import { api } from '../store/api/api';
 import { usePagedList, type PagedList } from './usePagedList';
 
@@ -35,16 +36,20 @@ function useClosedLines(isFetching: boolean): LineInUse[] {
   return retainedLines;
 }
 
-/** Offline, the cached alerts can be older than the snapshot, which then decides. */
-function isAlertOutdated(state: RootState, { employee, refId }: Alert): boolean {
-  const file = employee && selectIsOffline(state) ? selectPpeFile(state, employee.id) : undefined;
-  return file !== undefined && !file.linesInUse.some(line => line.id === refId);
+/**
+ * Offline, a cached response can be missing or older than the snapshot, so the alerts are derived
+ * from the snapshot until a request succeeds. Returns null at any other time.
+ */
+function useOfflineAlerts(queryError: unknown): Alert[] | null {
+  return useAppSelector(state =>
+    (selectIsOffline(state) || isOfflineError(queryError)) && selectSnapshot(state) !== null
+      ? selectDerivedAlerts(state)
+      : null,
+  );
 }
 
 /** Returns the open alerts of the active scope by due date, except those that the queue resolves. */
-export function useOpenAlerts(
-  filter: { kind?: AlertKind; urgency?: AlertUrgency } = {},
-): PagedList<Alert> {
+export function useOpenAlerts(filter: AlertFilter = {}): PagedList<Alert> {
   const scopeFilter = useScopeFilter();
   const query = api.useListAlertPagesInfiniteQuery(
     scopeFilter === null ? skipToken : { ...scopeFilter, ...filter },
@@ -52,21 +57,36 @@ export function useOpenAlerts(
   const list = usePagedList(query);
   const closedLines = useClosedLines(query.isFetching);
   const closedLineIds = new Set(closedLines.map(line => line.id));
-  const items = useAppSelector(
-    state =>
-      list.items.filter(alert => !closedLineIds.has(alert.refId) && !isAlertOutdated(state, alert)),
-    shallowEqual,
-  );
-  return { ...list, items };
+  const offlineAlerts = useOfflineAlerts(query.error);
+  const today = useAppSelector(selectToday);
+  if (offlineAlerts !== null) {
+    const items = filterAlerts(offlineAlerts, filter, today);
+    return {
+      ...list,
+      items,
+      isLoading: false,
+      error: undefined,
+      hasMore: false,
+      isLoadingMore: false,
+      loadMore: () => {},
+    };
+  }
+  return { ...list, items: list.items.filter(alert => !closedLineIds.has(alert.refId)) };
 }
 
 /** Returns the counts that match useOpenAlerts, or undefined until they are loaded. */
 export function useOpenAlertCounts(): AlertCounts | undefined {
-  const { currentData, isFetching } = api.useGetAlertCountsQuery(useScopeFilter() ?? skipToken);
+  const { currentData, error, isFetching } = api.useGetAlertCountsQuery(
+    useScopeFilter() ?? skipToken,
+  );
   const closedLines = useClosedLines(isFetching);
   const dueContext = useAppSelector(selectDueContext);
+  const offlineAlerts = useOfflineAlerts(error);
   return useMemo(
-    () => currentData && subtractClosedLines(currentData, closedLines, dueContext),
-    [currentData, closedLines, dueContext],
+    () =>
+      offlineAlerts
+        ? countAlerts(offlineAlerts, dueContext.today)
+        : currentData && subtractClosedLines(currentData, closedLines, dueContext),
+    [offlineAlerts, currentData, closedLines, dueContext],
   );
 }

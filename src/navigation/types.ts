@@ -86,7 +86,7 @@ declare global {
   // React Navigation reads the default type of useNavigation from this namespace.
   // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+     
     interface RootParamList extends StaffStackParams, EmployeeStackParams {}
   }
 }

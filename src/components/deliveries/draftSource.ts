@@ -2,7 +2,8 @@ import type { DraftLine } from '../../domain/deliveryDraft';
 import type { ConfirmMethod, DeliveryInput, PpeFile } from '../../domain/types';
 
 /** The existing record that the delivery form edits. */
-export type DraftSource = { kind: 'revision'; deliveryId: string };
+export type DraftSource =
+  { kind: 'queueEntry'; entryId: string } | { kind: 'revision'; deliveryId: string };
 
 /** The initial values and the save action of a form that edits an existing record. */
 export interface DeliveryDraft {

@@ -57,7 +57,10 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
   const itemsById = useAppSelector(selectPpeItemsById);
   const acknowledgement = useAppSelector(selectAcknowledgement);
   const { location, waitForCoordinates } = useDeliveryLocation();
-  const [deliveryId] = useState(() => createUuid());
+  // A delivery that is queued under the id of a failed entry replaces that entry.
+  const [deliveryId] = useState(() =>
+    draft?.source.kind === 'queueEntry' ? draft.source.entryId : createUuid(),
+  );
   // The button stays pressable while its screen or sheet animates out.
   const isSaved = useRef(false);
 

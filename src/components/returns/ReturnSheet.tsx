@@ -10,7 +10,7 @@ import {
   findLatestDeliveredAt,
   getClosingFields,
 } from '../../domain/lineClosing';
-import type { LineInUse, PpeFile } from '../../domain/types';
+import type { LineInUse, PpeFile, ReturnInput } from '../../domain/types';
 import { useClock } from '../../hooks/useClock';
 import { enqueueReturns, selectDueContext, useAppDispatch, useAppSelector } from '../../store';
 import { joinDetails } from '../../utils/joinDetails';
@@ -18,14 +18,17 @@ import { createClosingSchema } from '../deliveries/deliverySchema';
 import { FormDateField, showErrorToast } from '../form';
 import { Button, Sheet, showToast } from '../ui';
 import { ClosingFields } from './ClosingFields';
+import { restoreClosing } from '../../domain/queueDraft';
 
 interface ReturnSheetProps {
   file: PpeFile;
   lines: LineInUse[];
+  /** The failed return that the sheet edits and replaces. `lines` then holds only its line. */
+  failedInput?: ReturnInput;
   onClose: () => void;
 }
 
-export function ReturnSheet({ file: { employee }, lines, onClose }: ReturnSheetProps) {
+export function ReturnSheet({ file: { employee }, lines, failedInput, onClose }: ReturnSheetProps) {
   const { t } = useTranslation('returns');
   const { t: translateDeliveries } = useTranslation('deliveries');
   const dispatch = useAppDispatch();
@@ -39,8 +42,14 @@ export function ReturnSheet({ file: { employee }, lines, onClose }: ReturnSheetP
       z.object({ closings: z.array(createClosingSchema(translateDeliveries)), date: z.iso.date() }),
     ),
     defaultValues: {
-      closings: lines.map(line => createLineClosing(line, employee.status, dueContext)),
-      date: dueContext.today,
+      closings: lines.map(line =>
+        failedInput
+          ? restoreClosing({ ...failedInput, returnId: failedInput.id }, line)
+          : createLineClosing(line, employee.status, dueContext),
+      ),
+      date: failedInput
+        ? getCalendarDate(failedInput.returnedAt, dueContext.timeZone)
+        : dueContext.today,
     },
     mode: 'onChange',
   });
@@ -55,7 +64,10 @@ export function ReturnSheet({ file: { employee }, lines, onClose }: ReturnSheetP
     const inputs = values.closings.map(closing => ({
       ...getClosingFields(closing),
       id: closing.returnId,
-      returnedAt: clock.getTimestampForDate(chosenDate, closing.line.deliveredAt),
+      returnedAt:
+        failedInput && chosenDate === null
+          ? failedInput.returnedAt
+          : clock.getTimestampForDate(chosenDate, closing.line.deliveredAt),
     }));
     try {
       await dispatch(enqueueReturns({ employeeId: employee.id, inputs }));

@@ -57,3 +57,17 @@ it('ignores a delivery that the file already includes', () => {
   const appliedFile = applyQueueEntry(file, buildEntry());
   expect(applyQueueEntry(appliedFile, buildEntry())).toBe(appliedFile);
 });
+
+it('sends an empty size for a line that was displayed without one', () => {
+  expect(buildEntry({ lines: [{ ...newLine, size: null }] })).toMatchObject({
+    input: { lines: [{ size: '' }] },
+    lines: [{ size: null }],
+  });
+});
+
+it('keeps the last size when a delivery is dated before a line in use', () => {
+  const sizedFile = { ...file, linesInUse: [buildLine({ size: 'M' })] };
+  const lines = [{ ...newLine, size: 'L' }];
+  const entry = buildEntry({ deliveredAt: '2026-01-01T15:00:00Z', lines });
+  expect(applyQueueEntry(sizedFile, entry).lastSizes).toEqual({ gloves: 'M' });
+});

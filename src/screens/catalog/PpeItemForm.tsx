@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { FormChipGroup, FormDateField, FormTextField, showFormError } from '../../components/form';
 import { CATEGORY_ICONS } from '../../components/ppe/categoryIcons';
-import { SyncBanner } from '../../components/sync/SyncBanner';
+import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 import {
   Banner,
   Button,
@@ -70,7 +70,7 @@ export function PpeItemForm({ company, item, onClose }: PpeItemFormProps) {
           onBack={onClose}
         />
       }
-      banner={<SyncBanner />}
+      banner={<ConnectionRequiredBanner />}
       footer={
         <Button
           label={t('common:actions.save')}

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, showFormError } from '../../components/form';
-import { SyncBanner } from '../../components/sync/SyncBanner';
+import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 import { Button, ConfirmationSheet, Screen, ScreenHeader } from '../../components/ui';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -46,7 +46,7 @@ export function CompanyForm({ title, defaultValues, onSave, onArchive }: Company
   return (
     <Screen
       header={<ScreenHeader title={title} backVariant="close" onBack={navigation.goBack} />}
-      banner={<SyncBanner />}
+      banner={<ConnectionRequiredBanner />}
       footer={
         <Button
           label={t('common:actions.save')}

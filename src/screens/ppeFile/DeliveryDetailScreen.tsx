@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationLinkSheet } from '../../components/confirmation/ConfirmationLinkSheet';
 import { DeliveryDetail } from '../../components/ppeFile/DeliveryDetail';
+import { FailedEntryActions } from '../../components/sync/FailedEntryActions';
 import { SnapshotBoundary } from '../../components/sync/SnapshotBoundary';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { useFailedEntryActions } from '../../components/sync/useFailedEntryActions';
 import {
   Button,
   EmptyState,
@@ -18,7 +20,12 @@ import type { Company, Employee, UnconfirmedDelivery } from '../../domain/types'
 import { usePpeFile } from '../../hooks/usePpeFile';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { StaffScreenProps } from '../../navigation/types';
-import { selectActiveCompany, selectQueueEntry, useAppSelector } from '../../store';
+import {
+  selectActiveCompany,
+  selectFailedEntry,
+  selectQueueEntry,
+  useAppSelector,
+} from '../../store';
 import { isApiError, useGetDeliveryQuery, useVoidDeliveryMutation } from '../../store/api';
 import { ConfirmationActions } from './ConfirmationActions';
 import { OutsideUnitState } from './OutsideUnitState';
@@ -34,6 +41,13 @@ export function DeliveryDetailScreen({ navigation, route }: StaffScreenProps<'De
   const { onRefresh } = useRefresh();
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const unconfirmedDelivery = file?.unconfirmedDeliveries.find(({ id }) => id === deliveryId);
+  const failedEntry = useAppSelector(state => selectFailedEntry(state, deliveryId));
+  const { handlers, sheet } = useFailedEntryActions(({ kind }) => {
+    // A discarded signature leaves its delivery on the screen.
+    if (kind === 'delivery') {
+      navigation.goBack();
+    }
+  });
 
   const actions = unconfirmedDelivery && !company?.archived && (
     <ConfirmationActions
@@ -48,7 +62,9 @@ export function DeliveryDetailScreen({ navigation, route }: StaffScreenProps<'De
       testID="delivery-detail"
       header={<ScreenHeader title={t('delivery.title')} onBack={navigation.goBack} />}
       banner={<SyncBanner />}
-      footer={actions}
+      footer={
+        failedEntry ? <FailedEntryActions entry={failedEntry} handlers={handlers} /> : actions
+      }
       onRefresh={onRefresh}
     >
       <SnapshotBoundary skeleton={<ListSkeleton />}>
@@ -63,6 +79,7 @@ export function DeliveryDetailScreen({ navigation, route }: StaffScreenProps<'De
           <OutsideUnitState />
         )}
       </SnapshotBoundary>
+      {sheet}
       {file && isLinkSheetOpen && (
         <ConfirmationLinkSheet
           file={file}

@@ -8,6 +8,7 @@ import { Button, Sheet, showToast, Text } from '../../components/ui';
 import { LEAD_DAYS_RANGE } from '../../domain/limits';
 import type { Company } from '../../domain/types';
 import { useUpdateCompanyMutation } from '../../store/api';
+import { ConnectionRequiredBanner } from '../../components/sync/ConnectionRequiredBanner';
 
 const LEAD_DAYS_PRESETS = [7, 15, 30, 60];
 
@@ -36,6 +37,7 @@ export function LeadDaysSheet({ company, onClose }: { company: Company; onClose:
       onClose={onClose}
       footer={<Button label={t('common:actions.save')} onPress={saveLeadDays} />}
     >
+      <ConnectionRequiredBanner />
       <Text color="textSecondary">{t('leadDays.explanation', { name: company.name })}</Text>
       <FormDaysField
         control={form.control}

@@ -14,6 +14,8 @@ import {
 import type { StaffTabProps } from '../../navigation/types';
 import { selectActiveCompany, selectActiveUnit, useAppSelector } from '../../store';
 import { AccountCard } from './AccountCard';
+import { InvitationCodeRow } from './InvitationCodeRow';
+import { SyncQueueRow } from './SyncQueueRow';
 
 export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
   const { t } = useTranslation(['settings', 'companies', 'common']);
@@ -48,9 +50,11 @@ export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
             onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
           />
         )}
+        <InvitationCodeRow />
       </CardGroup>
       <SectionHeader title={t('more.app')} />
       <CardGroup>
+        <SyncQueueRow />
         <ListRow
           leading={<IconTile icon="cog-outline" />}
           title={t('title')}

@@ -19,3 +19,11 @@ it.each([
   states.forEach(isConnected => emitState({ isConnected }));
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+it('reports each loss of the connection once', () => {
+  const listener = jest.fn();
+  nativeNetworkMonitor.onDisconnect(listener);
+  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+  [true, false, null, false, true, false].forEach(isConnected => emitState({ isConnected }));
+  expect(listener).toHaveBeenCalledTimes(2);
+});

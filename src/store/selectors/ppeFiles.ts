@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { deriveOpenAlerts } from '../../domain/alerts';
 import { sumQuantitiesInUse } from '../../domain/catalog';
 import { buildDashboardLists, type EmployeeLine } from '../../domain/dashboard';
 import { countEmployeesByStatus, listJobTitles } from '../../domain/employeeRoster';
@@ -9,7 +10,7 @@ import { comparePpeFiles, mergeOrderedFiles, type Scope } from '../../domain/sna
 import type { PpeFile } from '../../domain/types';
 import type { RootState } from '../types';
 import { selectQueueEntriesByEmployeeId } from './queue';
-import { selectDueContext, selectSnapshot } from './scope';
+import { selectCatalog, selectDueContext, selectIsCompanyArchived, selectSnapshot } from './scope';
 
 const NO_FILES: PpeFile[] = [];
 
@@ -76,6 +77,13 @@ export const selectJobTitles = createSelector([selectPpeFiles], listJobTitles);
 export const selectDashboardLists = createSelector(
   [selectPpeFiles, selectDueContext],
   buildDashboardLists,
+);
+
+/** The open alerts according to the snapshot and the queue. An archived company has none. */
+export const selectDerivedAlerts = createSelector(
+  [selectPpeFiles, selectCatalog, selectDueContext, selectIsCompanyArchived],
+  (files, items, context, isArchived) =>
+    isArchived ? [] : deriveOpenAlerts(files, items, context),
 );
 
 /** The lines in use of one item with their employees, ordered by employee name. */

@@ -19,11 +19,13 @@ export const selectUnsentQueueEntries = createSelector([selectAllQueueEntries], 
   entries.filter(entry => entry.state.status !== 'acknowledged'),
 );
 
+export const selectFailedQueueEntries = createSelector([selectAllQueueEntries], entries =>
+  entries.filter(entry => entry.state.status === 'failed'),
+);
+
 /** The failed entry that creates or signs the record `recordId`. */
 export const selectFailedEntry = (state: RootState, recordId: string) =>
-  selectUnsentQueueEntries(state).find(
-    entry => entry.state.status === 'failed' && getRecordId(entry) === recordId,
-  );
+  selectFailedQueueEntries(state).find(entry => getRecordId(entry) === recordId);
 
 export const selectQueueEntriesByEmployeeId = createSelector([selectAllQueueEntries], entries => {
   const entriesByEmployeeId = new Map<string, QueueEntry[]>();

@@ -5,7 +5,9 @@ import type { SyncEngine } from './syncEngine';
 
 /** Connects the device's events to `engine`. Returns the unsubscribe function. */
 export function subscribeToSyncTriggers(engine: SyncEngine, networkMonitor: NetworkMonitor) {
-  const unsubscribeFromNetwork = networkMonitor.onReconnect(() => engine.synchronize());
+  const unsubscribeFromReconnect = networkMonitor.onReconnect(() => engine.synchronize());
+  // Only a failed request sets the offline state, so a reported loss starts one.
+  const unsubscribeFromDisconnect = networkMonitor.onDisconnect(() => engine.synchronize());
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
       engine.refresh();
@@ -14,7 +16,8 @@ export function subscribeToSyncTriggers(engine: SyncEngine, networkMonitor: Netw
     }
   });
   return () => {
-    unsubscribeFromNetwork();
+    unsubscribeFromReconnect();
+    unsubscribeFromDisconnect();
     appStateSubscription.remove();
   };
 }

@@ -48,7 +48,6 @@ export const employees = {
     added: '{{name}} was added',
     saved: '{{name}} was updated',
     savedInUnit: '{{name}} is now in {{unitName}}',
-    offline: 'Connect to the internet to save this employee.',
     notFoundTitle: 'This employee is not in this unit',
     notFoundMessage: 'They may have moved. Switch units on Home to find them.',
     errors: {

@@ -51,7 +51,6 @@ export const employees: typeof english = {
     added: 'Cadastro de {{name}} criado',
     saved: 'Cadastro de {{name}} atualizado',
     savedInUnit: '{{name}} agora está em {{unitName}}',
-    offline: 'Conecte-se à internet para salvar este funcionário.',
     notFoundTitle: 'Este funcionário não está nesta unidade',
     notFoundMessage:
       'Pode ter havido uma transferência. Troque de unidade no Início para procurar.',
