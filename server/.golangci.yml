@@ -51,6 +51,7 @@ linters:
             - { pkg: gearproof/server/internal/document, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
@@ -74,6 +75,7 @@ linters:
             - { pkg: gearproof/server/internal/document, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
@@ -93,6 +95,7 @@ linters:
           deny:
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
@@ -104,6 +107,7 @@ linters:
             - '!$test'
             - '**/internal/snapshot/**'
             - '**/internal/timeline/**'
+            - '**/internal/confirmationpage/**'
             - '**/internal/export/**'
             - '**/internal/importer/**'
             - '**/internal/privacy/**'

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"net/textproto"
+	"strings"
 	"sync"
 	"time"
 
@@ -16,6 +17,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"gearproof/server/internal/apitypes"
+	"gearproof/server/internal/delivery"
 )
 
 // Object is a JSON object, for a request body that the generated types cannot or need not express.
@@ -113,6 +115,9 @@ func (c *Client) getAccessToken() string {
 
 func (s *Server) validateResponse(request *http.Request, response Response) {
 	s.t.Helper()
+	if strings.HasPrefix(request.URL.Path, delivery.LinkPathPrefix) {
+		return
+	}
 	route, pathParameters, err := s.router.FindRoute(request)
 	if err != nil {
 		require.GreaterOrEqual(s.t, response.Status, http.StatusBadRequest, "%s is not in openapi.yaml", request.URL)
@@ -127,9 +132,15 @@ func (s *Server) validateResponse(request *http.Request, response Response) {
 }
 
 // NewSignedDeliveryBody returns the multipart form of a delivery with a signature image.
-func (s *Server) NewSignedDeliveryBody(delivery any, signature []byte) RawBody {
+func (s *Server) NewSignedDeliveryBody(input any, signature []byte) RawBody {
 	s.t.Helper()
-	deliveryJSON, err := json.Marshal(delivery)
+	return s.NewSignedBody("delivery", input, signature)
+}
+
+// NewSignedBody returns a multipart form with input as the JSON part partName and a signature image.
+func (s *Server) NewSignedBody(partName string, input any, signature []byte) RawBody {
+	s.t.Helper()
+	inputJSON, err := json.Marshal(input)
 	require.NoError(s.t, err)
 	var content bytes.Buffer
 	writer := multipart.NewWriter(&content)
@@ -139,7 +150,7 @@ func (s *Server) NewSignedDeliveryBody(delivery any, signature []byte) RawBody {
 		_, err = part.Write(partContent)
 		require.NoError(s.t, err)
 	}
-	writePart(`form-data; name="delivery"`, fiber.MIMEApplicationJSON, deliveryJSON)
+	writePart(`form-data; name="`+partName+`"`, fiber.MIMEApplicationJSON, inputJSON)
 	writePart(multipart.FileContentDisposition("signature", "signature.png"), "image/png", signature)
 	require.NoError(s.t, writer.Close())
 	return RawBody{ContentType: writer.FormDataContentType(), Content: content.Bytes()}

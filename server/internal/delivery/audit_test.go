@@ -21,12 +21,17 @@ func TestAuditLog_HoldsTheHashOfEachStoredRow(t *testing.T) {
 	f.postSignedDelivery(f.server.NewSignatureImage(), object{
 		"lines": []object{apitest.NewReplacementInput(oldLine)}, "lat": -23.55052, "lng": -46.633308,
 	}).RequireStatus(http.StatusCreated)
+	pending := f.CreateDelivery(f.employee.ID, apitest.NewLineInput(f.glovesID))
+	f.postToLink(f.createLinkPath(pending.ID)+"/dispute", []byte("Too small")).RequireStatus(http.StatusOK)
+	f.reviseDelivery(pending, apitest.NewLineInput(f.glovesID))
+	f.postToLink(f.createLinkPath(pending.ID)+"/signature", f.server.NewSignatureImage()).RequireStatus(http.StatusOK)
 	f.CreateStatusChange(f.employee.ID, "terminated", "2027-04-01")
 	f.CreateStatusChange(f.employee.ID, "on_leave", "2027-03-01")
 
 	storedHashes := map[string]string{}
 	addRowHashes[*model.Delivery](t, f, storedHashes)
 	addRowHashes[*model.DeliveryLine](t, f, storedHashes)
+	addRowHashes[*model.DeliveryRevision](t, f, storedHashes)
 	addRowHashes[*model.PpeReturn](t, f, storedHashes)
 	addRowHashes[*model.StatusChange](t, f, storedHashes)
 
@@ -39,9 +44,9 @@ func TestAuditLog_HoldsTheHashOfEachStoredRow(t *testing.T) {
 		for _, row := range rows {
 			loggedHashes[row.ID] = row.Hash
 		}
-		assert.NotRegexp(t, "João|Recorded by mistake|Requested by HR", entry.Payload)
+		assert.NotRegexp(t, "João|Recorded by mistake|Requested by HR|Too small", entry.Payload)
 	}
-	assert.Len(t, storedHashes, 11)
+	assert.Len(t, storedHashes, 15)
 	assert.Equal(t, storedHashes, loggedHashes)
 }
 

@@ -39,8 +39,9 @@ func TestCreateDelivery_ListsOnlineDeliveryAsPending(t *testing.T) {
 	delivery := f.CreateDelivery(f.employee.ID, apitest.NewLineInput(f.glovesID), apitest.NewLineInput(f.glovesID, object{"quantity": 2}))
 
 	assert.Equal(t, []apitypes.UnconfirmedDelivery{{
-		ID: delivery.ID, DeliveredAt: apitest.StartTime, ConfirmState: "pending", Revision: 1, AcknowledgementVersion: 1, AcknowledgementText: delivery.Acknowledgement.Text,
-		RecordedBy: apitypes.UserReference{ID: f.Admin.UserID, Name: "Ana Admin"},
+		ID: delivery.ID, DeliveredAt: apitest.StartTime, ConfirmState: "pending", Revision: 1, AcknowledgementVersion: 1,
+		AcknowledgementText: delivery.Acknowledgement.Text,
+		RecordedBy:          apitypes.UserReference{ID: f.Admin.UserID, Name: "Ana Admin"},
 		Lines: []apitypes.DeliveredItem{
 			{ID: delivery.Lines[0].ID, PpeItemID: f.glovesID, ItemName: "Gloves", CertificateNo: "12345", Quantity: 1},
 			{ID: delivery.Lines[1].ID, PpeItemID: f.glovesID, ItemName: "Gloves", CertificateNo: "12345", Quantity: 2},

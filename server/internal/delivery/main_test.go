@@ -7,6 +7,7 @@ import (
 
 	"gearproof/server/internal/apitest"
 	"gearproof/server/internal/apitypes"
+	"gearproof/server/internal/httpapi"
 )
 
 type object = apitest.Object
@@ -24,9 +25,9 @@ type fixture struct {
 	glovesID string
 }
 
-func newFixture(t *testing.T) fixture {
+func newFixture(t *testing.T, options ...func(*httpapi.Dependencies)) fixture {
 	t.Helper()
-	server := apitest.NewServer(t)
+	server := apitest.NewServer(t, options...)
 	company := server.CreateCompany()
 	return fixture{
 		Company: company, server: server, employee: company.CreateEmployee("João Silva"),

@@ -16,10 +16,7 @@ import (
 // newErrorHandler writes every error in the one shape, in the language of the request.
 func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 	return func(c fiber.Ctx, err error) error {
-		refusal := toAppError(err)
-		if refusal.Status >= fiber.StatusInternalServerError {
-			logger.Error("request failed", "requestId", requestid.FromContext(c), "error", err)
-		}
+		refusal := reportError(c, logger, err)
 		locale := getLocale(c)
 		body := apitypes.APIError{Code: refusal.Code, Message: i18n.Translate(locale, refusal.Message.ID, refusal.Message.Data)}
 		if len(refusal.Fields) > 0 {
@@ -34,6 +31,15 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		}
 		return c.Status(refusal.Status).JSON(body)
 	}
+}
+
+// reportError returns what the client is told about err, and logs an internal error.
+func reportError(c fiber.Ctx, logger *slog.Logger, err error) *apperror.Error {
+	refusal := toAppError(err)
+	if refusal.Status >= fiber.StatusInternalServerError {
+		logger.Error("request failed", "requestId", requestid.FromContext(c), "error", err)
+	}
+	return refusal
 }
 
 func toAppError(err error) *apperror.Error {

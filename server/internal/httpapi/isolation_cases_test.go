@@ -31,12 +31,23 @@ type isolationCase struct {
 	// body must have a storedID or a generatedID at every id field of the schema.
 	body           object
 	employeeAccess employeeAccess
+	// isEmployeeOnly makes the request succeed for the tenant's employee and not for its admin.
+	isEmployeeOnly bool
+	// parameterKinds overrides the key of tenant.ids for a parameter.
+	parameterKinds map[string]string
+	// signedPartName makes body the JSON part of a multipart form with a signature.
+	signedPartName string
 }
 
 var (
 	employeeBody = object{"name": "Maria", "registrationNo": "7", "jobTitle": "Welder", "unitId": storedID("unitId"), "hireDate": "2020-01-01"}
 	ppeItemBody  = object{"id": generatedID("ppeItemId"), "name": "Boots", "category": "feet", "certificateNo": "1"}
-	voidBody     = object{"reason": "Mistake"}
+	lineBodies   = []object{{
+		"id": generatedID("lineId"), "ppeItemId": storedID("ppeItemId"), "quantity": 1,
+		"replacedLine": object{"returnId": generatedID("returnId"), "lineId": storedID("lineId"), "reason": "worn", "condition": "worn"},
+	}}
+	pendingDelivery = map[string]string{"deliveryId": "pendingDeliveryId"}
+	voidBody        = object{"reason": "Mistake"}
 )
 
 // isolationCases needs an entry for every operationId under /companies/{companyId}.
@@ -69,14 +80,22 @@ var isolationCases = map[string]isolationCase{
 
 	"createDelivery": {body: object{
 		"id": generatedID("deliveryId"), "employeeId": storedID("employeeId"), "deliveredAt": apitest.StartTime, "confirmMethod": "online",
-		"lines": []object{{
-			"id": generatedID("lineId"), "ppeItemId": storedID("ppeItemId"), "quantity": 1,
-			"replacedLine": object{"returnId": generatedID("returnId"), "lineId": storedID("lineId"), "reason": "worn", "condition": "worn"},
-		}},
+		"lines": lineBodies,
 	}},
 	"getDelivery":          {employeeAccess: ownRecordAccess},
 	"getDeliverySignature": {employeeAccess: ownRecordAccess},
 	"voidDelivery":         {body: voidBody},
+	"confirmDelivery": {
+		body: object{"revision": 1}, parameterKinds: pendingDelivery, employeeAccess: ownRecordAccess, isEmployeeOnly: true,
+	},
+	"disputeDelivery": {
+		body: object{"revision": 1, "note": "Too small"}, parameterKinds: pendingDelivery, employeeAccess: ownRecordAccess, isEmployeeOnly: true,
+	},
+	"signDelivery": {
+		body: object{"revision": 1, "signedAt": apitest.StartTime}, parameterKinds: pendingDelivery, signedPartName: "confirmation",
+	},
+	"reviseDelivery":         {body: object{"revision": 1, "deliveredAt": apitest.StartTime, "lines": lineBodies}, parameterKinds: pendingDelivery},
+	"createConfirmationLink": {parameterKinds: pendingDelivery},
 	"createReturn": {body: object{
 		"id": generatedID("returnId"), "lineId": storedID("lineId"), "quantity": 1, "reason": "lost", "returnedAt": apitest.StartTime,
 	}},
@@ -90,7 +109,8 @@ var isolationCases = map[string]isolationCase{
 type tenant struct {
 	*apitest.Company
 
-	ids map[string]string
+	server *apitest.Server
+	ids    map[string]string
 }
 
 func createTenant(t *testing.T, server *apitest.Server) tenant {
@@ -112,9 +132,10 @@ func createTenant(t *testing.T, server *apitest.Server) tenant {
 	createDelivery(ids["lineId"])
 	ids["returnId"] = createRecord("/returns",
 		object{"id": model.NewID(), "lineId": ids["lineId"], "quantity": 1, "reason": "lost", "returnedAt": apitest.StartTime})
+	ids["pendingDeliveryId"] = company.CreateDelivery(ids["employeeId"], apitest.NewLineInput(ids["ppeItemId"])).ID
 	ids["statusChangeId"] = createRecord("/employees/"+ids["employeeId"]+"/status-changes",
 		object{"to": "on_leave", "effectiveDate": "2027-03-01", "reason": "Leave"})
 	ids["invitationId"] = createRecord("/invitations",
 		object{"email": apitest.NewEmail(), "role": apitypes.RoleEmployee, "employeeId": company.CreateEmployee("Invited").ID})
-	return tenant{Company: company, ids: ids}
+	return tenant{Company: company, server: server, ids: ids}
 }

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"cmp"
 	"fmt"
 	"net/url"
 	"slices"
@@ -49,7 +50,8 @@ func runForEachOperation(t *testing.T, run func(t *testing.T, operation companyO
 				for _, parameter := range slices.Concat(pathItem.Parameters, specOperation.Parameters) {
 					name := parameter.Value.Name
 					if name != "companyId" && len(listIDPaths(parameter.Value.Schema.Value, idPattern, name)) > 0 {
-						operation.idFields = append(operation.idFields, idField{location: parameter.Value.In, name: name, kind: name})
+						kind := cmp.Or(testCase.parameterKinds[name], name)
+						operation.idFields = append(operation.idFields, idField{location: parameter.Value.In, name: name, kind: kind})
 					}
 				}
 				operation.idFields = append(operation.idFields, listBodyIDFields(t, specOperation, testCase, idPattern)...)
@@ -66,9 +68,12 @@ func listBodyIDFields(t *testing.T, operation *openapi3.Operation, testCase isol
 		fields, actualPaths = append(fields, field), append(actualPaths, field.name)
 		return ""
 	})
-	if operation.RequestBody != nil {
+	if testCase.signedPartName != "" {
+		form := operation.RequestBody.Value.Content.Get("multipart/form-data").Schema.Value
+		expectedPaths = listIDPaths(form.Properties[testCase.signedPartName].Value, idPattern, "")
+	} else if operation.RequestBody != nil {
 		mediaType := operation.RequestBody.Value.Content.Get("application/json")
-		require.NotNil(t, mediaType, "isolationCase supports only operations that accept JSON")
+		require.NotNil(t, mediaType, "an operation that accepts no JSON needs signedPartName")
 		expectedPaths = listIDPaths(mediaType.Schema.Value, idPattern, "")
 	}
 	require.ElementsMatch(t, expectedPaths, actualPaths, "the body of the case needs a storedID or a generatedID at every id field")
@@ -120,6 +125,14 @@ func replaceIDs(value any, path string, getID func(idField) string) any {
 	}
 }
 
+// getAuthorizedClient returns a member of target for whom the request of the case succeeds.
+func (o companyOperation) getAuthorizedClient(target tenant) *apitest.Client {
+	if o.isEmployeeOnly {
+		return target.CreateEmployeeAccount(target.ids["employeeId"])
+	}
+	return target.Admin
+}
+
 // sendRequest sends the request of the case with the ids of target, except for the fields in overrides.
 func (o companyOperation) sendRequest(t *testing.T, client *apitest.Client, target tenant, overrides map[idField]string) apitest.Response {
 	t.Helper()
@@ -145,6 +158,9 @@ func (o companyOperation) sendRequest(t *testing.T, client *apitest.Client, targ
 	var body any
 	if o.body != nil {
 		body = replaceIDs(o.body, "", getID)
+	}
+	if o.signedPartName != "" {
+		body = target.server.NewSignedBody(o.signedPartName, body, target.server.NewSignatureImage())
 	}
 	return client.Send(o.method, path+"?"+query.Encode(), body)
 }

@@ -16,12 +16,12 @@ import (
 var uuidPattern = regexp.MustCompile(`[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}`)
 
 // Without this control, a refusal in the other tests could come from an invalid case.
-func TestIsolation_CaseSucceedsForAdminAndReturnsNoIDOfAnotherCompany(t *testing.T) {
+func TestIsolation_CaseSucceedsAndReturnsNoIDOfAnotherCompany(t *testing.T) {
 	runForEachOperation(t, func(t *testing.T, operation companyOperation) {
 		server := apitest.NewServer(t)
 		own, other := createTenant(t, server), createTenant(t, server)
 
-		response := operation.sendRequest(t, own.Admin, own, nil)
+		response := operation.sendRequest(t, operation.getAuthorizedClient(own), own, nil)
 
 		require.Less(t, response.Status, http.StatusMultipleChoices, "response body: %s", response.Body)
 		for _, id := range other.ids {
@@ -68,7 +68,7 @@ func TestIsolation_IDOfAnotherCompanyAnswersAsUnknownID(t *testing.T) {
 				// Each request gets its own tenant, since a request with a generated id stores a record.
 				sendWithID := func(id string) (status int, body string) {
 					own := createTenant(t, server)
-					response := operation.sendRequest(t, own.Admin, own, map[idField]string{field: id})
+					response := operation.sendRequest(t, operation.getAuthorizedClient(own), own, map[idField]string{field: id})
 					return response.Status, uuidPattern.ReplaceAllString(string(response.Body), "ID")
 				}
 

@@ -108,6 +108,7 @@ func NewApp(dependencies Dependencies) (*fiber.App, error) {
 		prepareRequest,
 	)
 	registerEvents(app, server.accounts, dependencies)
+	registerConfirmationPage(app, server)
 	app.Use(newAuthenticator(spec, server.accounts), validateRequest)
 	RegisterHandlers(app, server)
 	return app, nil

@@ -1,0 +1,53 @@
+package delivery_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"gearproof/server/internal/apitest"
+	"gearproof/server/internal/apitypes"
+	"gearproof/server/internal/delivery"
+	"gearproof/server/internal/model"
+)
+
+// deleteUnreferencedFiles returns the number of files that remain.
+func (f fixture) deleteUnreferencedFiles(t *testing.T, writtenBefore time.Time) int {
+	t.Helper()
+	service := delivery.Service{DB: f.server.DB, Clock: f.server.Clock, Files: f.server.Files}
+	require.NoError(t, service.DeleteUnreferencedFiles(t.Context(), writtenBefore))
+	files, err := f.server.Files.ListFiles(f.ID, time.Now().Add(time.Hour))
+	require.NoError(t, err)
+	return len(files)
+}
+
+func TestDeleteUnreferencedFiles_DeletesOldSignatureOfRefusedRequest(t *testing.T) {
+	f := newFixture(t)
+	f.postSignedDelivery(f.server.NewSignatureImage(), object{"employeeId": model.NewID()}).RequireStatus(http.StatusUnprocessableEntity)
+
+	assert.Equal(t, 1, f.deleteUnreferencedFiles(t, time.Now().Add(-time.Hour)))
+	assert.Equal(t, 0, f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
+}
+
+func TestDeleteUnreferencedFiles_KeepsSignatureOfVoidedDelivery(t *testing.T) {
+	f := newFixture(t)
+	signed := apitest.Decode[apitypes.Delivery](f.postSignedDelivery(f.server.NewSignatureImage()), http.StatusCreated)
+	f.PostVoid("/deliveries/" + signed.ID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 1, f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
+}
+
+func TestDeleteUnreferencedFiles_NeverLeavesDeliveryWithoutItsFile(t *testing.T) {
+	f := newFixture(t)
+	responses := make(chan apitest.Response, 1)
+	go func() { responses <- f.postSignedDelivery(f.server.NewSignatureImage()) }()
+	for len(responses) == 0 {
+		f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour))
+	}
+
+	// The request either stored both the row and the file, or failed and stored neither.
+	assert.Len(t, f.ListTimelineEntries(f.employee.ID), f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
+}
