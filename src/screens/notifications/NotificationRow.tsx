@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRecentTimeFormatter } from '../../components/sync/useRecentTimeFormatter';
 import { IconTile, ListRow, Text, type IconName } from '../../components/ui';
 import { getNotificationTarget } from '../../domain/notifications';
 import type { Notification, NotificationKind } from '../../domain/types';
@@ -15,20 +16,15 @@ const TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   alert_summary: { icon: 'clock-alert-outline', tone: 'warning' },
 };
 
-export function NotificationRow({
-  notification,
-  time,
-}: {
-  notification: Notification;
-  time: string;
-}) {
+export function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
+  const formatRecentTime = useRecentTimeFormatter();
   const dispatch = useAppDispatch();
   const { title, body } = getNotificationText(notification, t);
   const { icon, tone } = TILES[notification.kind];
   const isUnread = notification.readAt === null;
-  const details = joinDetails(time, notification.companyName);
+  const details = joinDetails(formatRecentTime(notification.createdAt), notification.companyName);
 
   return (
     <ListRow

@@ -16,7 +16,6 @@ import {
 } from '../../components/ui';
 import { getCalendarDate } from '../../domain/dates';
 import type { Notification } from '../../domain/types';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useNotifications } from '../../hooks/useNotifications';
 import { selectIsOffline, selectTimeZone, selectToday, useAppSelector } from '../../store';
 import { useMarkNotificationsReadMutation } from '../../store/api';
@@ -27,7 +26,6 @@ const getNotificationId = (notification: Notification) => notification.id;
 export function NotificationsScreen() {
   const { t } = useTranslation(['notifications', 'common']);
   const navigation = useNavigation();
-  const { formatTime, formatTimestamp } = useFormatters();
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
   const isOffline = useAppSelector(selectIsOffline);
@@ -38,12 +36,6 @@ export function NotificationsScreen() {
   const isFromToday = ({ createdAt }: Notification) =>
     getCalendarDate(createdAt, timeZone) >= today;
   const markAllRead = () => markRead({ notificationReadInput: {} }).unwrap().catch(showErrorToast);
-
-  function renderNotification(notification: Notification) {
-    const formatCreatedAt = isFromToday(notification) ? formatTime : formatTimestamp;
-    const time = formatCreatedAt(notification.createdAt, timeZone);
-    return <NotificationRow notification={notification} time={time} />;
-  }
 
   function renderEmptyState() {
     if (isLoading) {
@@ -100,7 +92,7 @@ export function NotificationsScreen() {
           { key: 'earlier', title: t('earlier'), items: items.filter(item => !isFromToday(item)) },
         ]}
         getItemKey={getNotificationId}
-        renderItem={renderNotification}
+        renderItem={notification => <NotificationRow notification={notification} />}
         empty={renderEmptyState()}
         footer={isLoadingMore && <ListSkeleton rowCount={2} />}
         onRefresh={retry}
