@@ -37,7 +37,8 @@ CREATE TABLE confirmation_links (
   issued_at DATETIME(3) NOT NULL,
   expires_at DATETIME(3) NOT NULL,
   PRIMARY KEY (company_id, id),
-  UNIQUE KEY confirmation_links_token (token_hash),
+  -- A visit knows only the token, whose 128 random bits need no constraint to be unique.
+  KEY confirmation_links_token (token_hash),
   CONSTRAINT confirmation_links_delivery_fk FOREIGN KEY (company_id, delivery_id) REFERENCES deliveries (company_id, id),
   CONSTRAINT confirmation_links_issued_by_user_fk FOREIGN KEY (issued_by_user_id) REFERENCES users (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
