@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DraftSource, DraftState } from '../../components/deliveries/draftSource';
 import { getFailureMessage } from '../../components/ppeFile/recordTexts';
 import { restoreDraftLines } from '../../domain/queueDraft';
+import { getSignatureEntryId } from '../../domain/queueEntry';
 import type { PpeFile } from '../../domain/types';
 import { selectQueueEntry, useAppSelector } from '../../store';
 
@@ -12,6 +13,10 @@ export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftSta
   const { t: translatePpeFile } = useTranslation('ppeFile');
   const entry = useAppSelector(state =>
     source.kind === 'queueEntry' ? selectQueueEntry(state, source.entryId) : undefined,
+  );
+  const isSignedLater = useAppSelector(
+    state =>
+      entry !== undefined && selectQueueEntry(state, getSignatureEntryId(entry.id)) !== undefined,
   );
   if (entry?.kind !== 'delivery' || entry.state.status !== 'failed') {
     return { failure: { message: t('editUnavailable.notFailed') } };
@@ -27,7 +32,7 @@ export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftSta
       file,
       lines: restoreDraftLines(entry, file),
       deliveredAt: entry.input.deliveredAt,
-      confirmMethod: entry.input.confirmMethod,
+      confirmMethod: isSignedLater ? 'onsite' : entry.input.confirmMethod,
     },
   };
 }

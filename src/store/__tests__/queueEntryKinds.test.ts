@@ -103,6 +103,16 @@ describe('the signature of a queued delivery', () => {
     expect(getStates()).toEqual([]);
   });
 
+  it('is never sent for a delivery that was edited afterwards', async () => {
+    app.server.interceptors.set('deliveries', () => createErrorResponse(422));
+    await app.reconnect();
+    app.server.interceptors.delete('deliveries');
+    await app.enqueueSignedDelivery();
+    expect(app.server.recordIds).toEqual(['delivery']);
+    expect(app.server.getRequests('signature')).toEqual([]);
+    expect(app.getStoredKeys('queue:')).toEqual([]);
+  });
+
   it('fails with the delivery', async () => {
     app.server.interceptors.set('deliveries', () => createErrorResponse(422));
     await app.reconnect();

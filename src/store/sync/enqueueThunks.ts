@@ -62,7 +62,11 @@ function enqueueOperations<Input extends { id: string }>(
       if (queuedEntry === undefined) {
         newEntries.push(createEntry(input));
       } else if (queuedEntry.state.status === 'failed') {
-        await dispatch(replaceFailedEntry(queuedEntry, createEntry(input), session));
+        // A queued signature attests to the content before the edit.
+        const signatureEntry = selectQueueEntry(state, getSignatureEntryId(input.id));
+        await dispatch(
+          replaceFailedEntry(queuedEntry, createEntry(input), session, signatureEntry),
+        );
       }
     }
     await session.queueStorage.addEntries(newEntries);

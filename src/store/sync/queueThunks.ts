@@ -17,16 +17,17 @@ const OUTCOME_TIMEOUT_MS = 4_000;
 /**
  * Overwrites the row of `failedEntry` with `replacement`, which has the same id, so a crash leaves
  * exactly one of the two. The entries that failed because of it become pending again. Rejects, with
- * nothing changed, when `replacement` cannot be written.
+ * nothing changed, when `replacement` cannot be written. `obsoleteEntry` is deleted, not resent.
  */
 export function replaceFailedEntry(
   failedEntry: QueueEntry,
   replacement: QueueEntry,
   session: Session,
+  obsoleteEntry?: QueueEntry,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { queueStorage, signal } = session;
-    const entries = selectAllQueueEntries(getState());
+    const entries = selectAllQueueEntries(getState()).filter(({ id }) => id !== obsoleteEntry?.id);
     const dependents = findDependentEntries(failedEntry, entries).filter(
       ({ state }) => state.status === 'failed' && state.failure.reason === 'dependencyFailed',
     );
@@ -49,6 +50,10 @@ export function replaceFailedEntry(
     }
 
     await savePendingEntry(replacement, failedEntry.sequence);
+    if (obsoleteEntry !== undefined) {
+      await deleteStoredEntries([obsoleteEntry], queueStorage, services).catch(console.warn);
+      dispatch(entriesRemoved([obsoleteEntry.id]));
+    }
     for (const dependent of dependents) {
       // After a failed write the dependent stays visibly failed, with its own retry action.
       await savePendingEntry(dependent, dependent.sequence).catch(console.warn);
