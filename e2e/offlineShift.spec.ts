@@ -31,6 +31,8 @@ test('sends 200 signed deliveries that were queued offline before a reload', asy
   // An offline context could not reload the preview itself.
   await page.route(API_PATTERN, route => route.abort());
   await signDelivery(page);
+  // An open PPE file would render again after each of the deliveries.
+  await getButton(page, 'Back').tap();
   const batchIds = await page.evaluate(
     batch => window.gearproofTestHooks.enqueueSignedDeliveries(batch),
     {

@@ -86,7 +86,6 @@ declare global {
   // React Navigation reads the default type of useNavigation from this namespace.
   // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
-     
     interface RootParamList extends StaffStackParams, EmployeeStackParams {}
   }
 }

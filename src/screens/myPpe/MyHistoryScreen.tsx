@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { HistoryList } from '../../components/ppeFile/HistoryList';
 import { ReturnDetailSheet } from '../../components/ppeFile/ReturnDetailSheet';
@@ -7,6 +8,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Screen, TabHeader } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { EmployeeTabProps } from '../../navigation/types';
+import { spacing } from '../../styles';
 import { LoadingState } from './LoadingState';
 import { useMyRecord } from './useMyRecord';
 import { useMyTimeline } from './useMyTimeline';
@@ -29,6 +31,7 @@ export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
       {company ? (
         <HistoryList
           history={timeline}
+          header={<View style={styles.topSpacer} />}
           timeZone={company.timeZone}
           onEntryPress={({ id, delivery }) =>
             delivery
@@ -50,3 +53,5 @@ export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ topSpacer: { height: spacing.md } });

@@ -132,37 +132,43 @@ class Simulation {
   }
 }
 
-async function verifySteps(steps: Step[]) {
-  const app = await StoreHarness.start();
-  try {
-    const simulation = new Simulation(app);
-    for (const step of steps) {
-      await simulation.runStep(step);
-    }
-    await simulation.drainQueue();
-    // A failure must also be visible after a restart.
-    await app.restart();
-
-    const { endpoints, savedIds, unsentEntries } = simulation;
-    const storedIds = app.server.recordIds;
-    const failedIds = unsentEntries.map(entry => entry.id);
-    expect(selectAuthStatus(app.state)).toBe('signedIn');
-    expect(endpoints.violations).toEqual([]);
-    expect(unsentEntries.filter(entry => !simulation.hasFailureCause(entry))).toEqual([]);
-    expect(savedIds.filter(id => !storedIds.includes(id) && !failedIds.includes(id))).toEqual([]);
-    expect(storedIds).toEqual(savedIds.filter(id => storedIds.includes(id)));
-    endpoints.signatureFileNames.forEach((fileName, id) =>
-      expect(fileName).toBe(simulation.signatureFileNames.get(id)),
-    );
-  } finally {
-    await app.dispose();
-    jest.restoreAllMocks();
-  }
-}
-
 it(
   'stores each operation exactly once and in order, or shows it as failed',
-  () =>
-    fc.assert(fc.asyncProperty(stepsArbitrary, verifySteps), { seed: SEED, numRuns: RUN_COUNT }),
+  async () => {
+    async function verifySteps(steps: Step[]) {
+      const app = await StoreHarness.start();
+      try {
+        const simulation = new Simulation(app);
+        for (const step of steps) {
+          await simulation.runStep(step);
+        }
+        await simulation.drainQueue();
+        // A failure must also be visible after a restart.
+        await app.restart();
+
+        const { endpoints, savedIds, unsentEntries } = simulation;
+        const storedIds = app.server.recordIds;
+        const failedIds = unsentEntries.map(entry => entry.id);
+        expect(selectAuthStatus(app.state)).toBe('signedIn');
+        expect(endpoints.violations).toEqual([]);
+        expect(unsentEntries.filter(entry => !simulation.hasFailureCause(entry))).toEqual([]);
+        expect(savedIds.filter(id => !storedIds.includes(id) && !failedIds.includes(id))).toEqual(
+          [],
+        );
+        expect(storedIds).toEqual(savedIds.filter(id => storedIds.includes(id)));
+        endpoints.signatureFileNames.forEach((fileName, id) =>
+          expect(fileName).toBe(simulation.signatureFileNames.get(id)),
+        );
+      } finally {
+        await app.dispose();
+        jest.restoreAllMocks();
+      }
+    }
+
+    await fc.assert(fc.asyncProperty(stepsArbitrary, verifySteps), {
+      seed: SEED,
+      numRuns: RUN_COUNT,
+    });
+  },
   TEST_TIMEOUT_MS,
 );
