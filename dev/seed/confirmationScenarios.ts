@@ -4,6 +4,7 @@ import {
   createEmployeeAccount,
   disputeDelivery,
   reviseQuantity,
+  signByLink,
 } from './confirmations';
 import { type Job, jobs } from './jobs';
 import { employeeLogin } from './testLogins';
@@ -46,6 +47,12 @@ async function seedRevision(scope: SeedScope, server: ServerAccess): Promise<voi
   await reviseQuantity(scope.companyApi, delivery, 1);
 }
 
+async function seedLinkConfirmation(scope: SeedScope): Promise<void> {
+  const file = await addEquippedEmployee(scope, 'Diego Alves', 1071, jobs.forkliftOperator);
+  const delivery = await file.deliverItems(-1, ['boots'], PENDING_OPTIONS);
+  await signByLink(scope.companyApi, delivery, file.employee.name);
+}
+
 async function seedOpenInvitation(scope: SeedScope): Promise<void> {
   const file = await addEquippedEmployee(scope, 'Paula Reis', 1064, jobs.assembler);
   await file.deliverItems(-3, ['boots', 'cutGloves'], PENDING_OPTIONS);
@@ -61,6 +68,12 @@ export async function seedConfirmationScenarios(
   scope: SeedScope,
   server: ServerAccess,
 ): Promise<void> {
-  const scenarios = [seedEmployeeLogin, seedDispute, seedRevision, seedOpenInvitation];
+  const scenarios = [
+    seedEmployeeLogin,
+    seedDispute,
+    seedRevision,
+    seedLinkConfirmation,
+    seedOpenInvitation,
+  ];
   await Promise.all(scenarios.map(seedScenario => seedScenario(scope, server)));
 }

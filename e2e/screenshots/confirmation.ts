@@ -64,6 +64,17 @@ test('earlier revision', async ({ page, saveScreenshot }) => {
   await saveScreenshot('confirmation-edited');
 });
 
+test('signed by link', async ({ page, saveScreenshot }) => {
+  await openSeededFile(page, 'Diego Alves');
+  await getHistoryEntry(page, 'Signed by link').tap();
+  await page.getByAltText(/^Signature of/).waitFor({ state: 'attached' });
+  await page
+    .getByTestId('delivery-detail')
+    .getByText(/^Link issued by/)
+    .tap({ trial: true });
+  await saveScreenshot('confirmation-signed-by-link');
+});
+
 test('open invitation', async ({ page, saveScreenshot }) => {
   await openSeededFile(page, 'Paula Reis');
   await waitForButton(page, 'Revoke');
