@@ -226,7 +226,7 @@ textarea[aria-invalid='true'],
   background: #ffffff;
   user-select: none;
 }
-.pad::after {
+.pad::before {
   content: '';
   position: absolute;
   inset: auto 16px 20%;
@@ -234,6 +234,7 @@ textarea[aria-invalid='true'],
   pointer-events: none;
 }
 .pad canvas {
+  position: relative;
   display: block;
   width: 100%;
   color: #0e3f66;
