@@ -33,6 +33,7 @@ export function SyncBanner() {
   const isSendingSlow = useDelayedFlag(pendingCount > 0, WAITING_NOTICE_DELAY_MS);
   const createAction = (label: string) => ({
     label,
+    isShort: true,
     onPress: () => navigation.navigate('SyncQueue'),
   });
   const waitingLabel = t('banner.waitingAction', { count: pendingCount });

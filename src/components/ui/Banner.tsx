@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   iconSizes,
   radius,
@@ -20,7 +20,8 @@ interface BannerProps {
   /** Emphasized text before `message`, such as "Offline". */
   title?: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  /** `isShort` keeps the action beside the text on a narrow screen, unless the text is enlarged. */
+  action?: { label: string; onPress: () => void; isShort?: boolean };
   /** Adds a close button, and moves `action` under the message. */
   onDismiss?: () => void;
   testID?: string;
