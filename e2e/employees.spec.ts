@@ -67,10 +67,7 @@ test('the first employee is listed and stored with an E.164 phone', async ({ pag
   expect(await fetchEmployees(plant)).toMatchObject([{ phone: '+5511987654321' }]);
 });
 
-test('a save that is repeated after a lost response stores one employee', async ({
-  page,
-  plant,
-}) => {
+test('a new employee whose response is lost is resent and stored once', async ({ page, plant }) => {
   await openEmployees(page, plant);
   await fillNewEmployee(page);
   await page.route(
@@ -81,11 +78,11 @@ test('a save that is repeated after a lost response stores one employee', async 
     },
     { times: 1 },
   );
-  await getButton(page, 'Save employee').tap();
-  await expect(getText(page, 'No connection')).toBeVisible();
+  const repeatedResponse = page.waitForResponse('**/companies/*/employees');
   await getButton(page, 'Save employee').tap();
 
-  await expect(getText(page, 'Elisa Nakamura was added')).toBeVisible();
+  expect((await repeatedResponse).status()).toBe(200);
+  await expect(getRows(page)).toHaveText([/Elisa Nakamura/]);
   expect(await fetchEmployees(plant)).toHaveLength(1);
 });
 

@@ -38,7 +38,9 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const isStacked = useIsCompactLayout() || onDismiss !== undefined;
+  const { fontScale } = useWindowDimensions();
+  const fitsInRow = action?.isShort === true && fontScale <= 1;
+  const isStacked = (useIsCompactLayout() && !fitsInRow) || onDismiss !== undefined;
   return (
     <View
       testID={testID}
