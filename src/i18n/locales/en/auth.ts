@@ -32,7 +32,7 @@ export const auth = {
   invitation: {
     open: 'Enter an invitation code',
     title: 'Join your company',
-    subtitle: 'Enter the 6-digit code from your invitation e-mail.',
+    subtitle: 'Enter the code from your invitation.',
     signedInSubtitle: 'Enter the 6-digit code that was sent to {{email}}, and your password.',
     email: 'Invited e-mail',
     code: 'Invitation code',
