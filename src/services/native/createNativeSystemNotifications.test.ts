@@ -106,6 +106,15 @@ describe('press', () => {
     },
   );
 
+  it('is reported once when it arrives as an event and as the initial notification', async () => {
+    const handler = jest.fn();
+    notifee.getInitialNotification.mockResolvedValue({ notification: NOTIFICATION });
+    createAdapter().onNotificationPress(handler);
+    const [emitEvent] = notifee.onBackgroundEvent.mock.lastCall;
+    await emitEvent({ type: EventType.PRESS, detail: { notification: NOTIFICATION } });
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
+
   it('is read from the initial notification on Android only', async () => {
     const handler = jest.fn();
     notifee.getInitialNotification.mockResolvedValue({ notification: NOTIFICATION });

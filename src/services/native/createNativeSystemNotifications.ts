@@ -89,8 +89,11 @@ export function createNativeSystemNotifications(storage: KeyValueStore): SystemN
 
     onNotificationPress(handler) {
       let isSubscribed = true;
+      // Android can report a launching press both as an event and as the initial notification.
+      let lastPressedId: string | undefined;
       function reportPress(notification?: Notification) {
-        if (isSubscribed && notification !== undefined) {
+        if (isSubscribed && notification !== undefined && notification.id !== lastPressedId) {
+          lastPressedId = notification.id;
           handler(notification.data);
         }
       }
