@@ -208,6 +208,7 @@ test('saves an online request from the dashboard as pending and ends on the PPE 
 
   await expect(getLinesInUse(page)).toContainText('Hard hat');
   expect(await waitForDeliveries(plant, file, 1)).toMatchObject([{ confirmState: 'pending' }]);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
   await getButton(page, 'Back').tap();
   await expect(getButton(page, 'Deliver PPE')).toBeVisible();
 });
