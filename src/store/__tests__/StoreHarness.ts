@@ -10,6 +10,7 @@ import {
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildDeliveryInput, buildReturnInput, NOW } from '../../domain/__tests__/builders';
 import type { DeliveryInput, ReturnInput } from '../../domain/types';
+import { initializeI18n } from '../../i18n';
 import { FakeApiServer } from './FakeApiServer';
 
 export const SCOPE = { companyId: 'acme', unitId: 'plant' };
@@ -24,6 +25,7 @@ export class StoreHarness {
   store: AppStore;
 
   private constructor() {
+    initializeI18n(this.services.deviceInfo.getLanguageTag());
     jest.spyOn(globalThis, 'fetch').mockImplementation(this.server.fetch);
     this.store = createAppStore(this.services);
   }

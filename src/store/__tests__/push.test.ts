@@ -4,7 +4,6 @@ import { createAppStore, languageSelected, runBackgroundSync, signOut } from '..
 import { buildLine, buildPpeFile, NOW } from '../../domain/__tests__/builders';
 import { addCalendarDays } from '../../domain/dates';
 import type { Notification } from '../../domain/types';
-import { initializeI18n } from '../../i18n';
 import type { PushMessage } from '../../services/PushGateway';
 import { advanceTime, StoreHarness } from './StoreHarness';
 
@@ -55,7 +54,6 @@ async function setDueDates(dueDates: string[]) {
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  initializeI18n('en');
   inbox = [];
   harness = await StoreHarness.start();
   harness.server.interceptors.set('notifications', respond => {
