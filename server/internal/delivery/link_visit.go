@@ -57,7 +57,7 @@ func (s *Service) GetLinkVisit(ctx context.Context, client model.Client, token s
 	if err != nil {
 		return visit, err
 	}
-	if visit.State = getLinkState(*link, delivery, s.Clock.Now()); visit.State != LinkOpen {
+	if visit.State = getLinkState(*link, visit.Company, delivery, s.Clock.Now()); visit.State != LinkOpen {
 		return visit, nil
 	}
 	employee, err := database.GetCompanyRow[model.Employee](db, link.CompanyID, delivery.EmployeeID, apperror.NotFound())
@@ -79,13 +79,17 @@ func (s *Service) SignByLink(ctx context.Context, client model.Client, token str
 	if link == nil {
 		return visit, err
 	}
+	// A link that has expired must not be able to write files.
+	if visit.Company.Archived || !s.Clock.Now().Before(link.ExpiresAt) {
+		return s.GetLinkVisit(ctx, client, token)
+	}
 	signatureHash, err := s.storeSignature(link.CompanyID, signature)
 	if err != nil {
 		return visit, err
 	}
 	err = s.runDeliveryTransaction(ctx, newLinkActor(client, *link), link.DeliveryID,
 		func(tx *auditlog.Transaction, delivery model.Delivery) error {
-			visit.State = getLinkState(*link, delivery, tx.Now)
+			visit.State = getLinkState(*link, tx.Company, delivery, tx.Now)
 			if visit.State == LinkUsed && delivery.IsConfirmedBy(apitypes.ConfirmChannelLink, signatureHash) {
 				visit.State = LinkConfirmed
 			}
@@ -116,7 +120,7 @@ func (s *Service) DisputeByLink(ctx context.Context, client model.Client, token,
 	}
 	err = s.runDeliveryTransaction(ctx, newLinkActor(client, *link), link.DeliveryID,
 		func(tx *auditlog.Transaction, delivery model.Delivery) error {
-			visit.State = getLinkState(*link, delivery, tx.Now)
+			visit.State = getLinkState(*link, tx.Company, delivery, tx.Now)
 			if visit.State == LinkUsed && delivery.IsDisputedWith(note) {
 				visit.State = LinkDisputed
 			}
@@ -172,7 +176,7 @@ func newLinkActor(client model.Client, link model.ConfirmationLink) model.Actor 
 	return actor
 }
 
-func getLinkState(link model.ConfirmationLink, delivery model.Delivery, now time.Time) LinkState {
+func getLinkState(link model.ConfirmationLink, company model.Company, delivery model.Delivery, now time.Time) LinkState {
 	switch {
 	case delivery.VoidedAt != nil:
 		return LinkVoided
@@ -180,7 +184,7 @@ func getLinkState(link model.ConfirmationLink, delivery model.Delivery, now time
 		return LinkChanged
 	case delivery.ConfirmState != apitypes.ConfirmStatePending:
 		return LinkUsed
-	case !now.Before(link.ExpiresAt):
+	case company.Archived || !now.Before(link.ExpiresAt):
 		return LinkExpired
 	}
 	return LinkOpen

@@ -16,6 +16,8 @@ import (
 	"gearproof/server/internal/model"
 )
 
+const quarantinePeriod = 30 * 24 * time.Hour
+
 // storeSignature validates upload, writes it to the file store and returns its hash. The
 // transaction that refers to the hash must call checkSignatureStored.
 func (s *Service) storeSignature(companyID string, upload []byte) (*string, error) {
@@ -42,8 +44,9 @@ func (s *Service) checkSignatureStored(tx *auditlog.Transaction, hash *string) e
 	return s.Files.CheckExists(tx.Company.ID, *hash)
 }
 
-// DeleteUnreferencedFiles deletes the files last written before writtenBefore that no delivery
-// refers to. A refused or interrupted request leaves such a file, and an erasure cannot find it.
+// DeleteUnreferencedFiles quarantines the files last written before writtenBefore that no delivery
+// refers to, and deletes those whose quarantine has ended. A refused or interrupted request leaves
+// such a file, and an erasure cannot find it.
 func (s *Service) DeleteUnreferencedFiles(ctx context.Context, writtenBefore time.Time) error {
 	var companyIDs []string
 	if err := s.DB.WithContext(ctx).Model(&model.Company{}).Pluck("id", &companyIDs).Error; err != nil {
@@ -59,6 +62,9 @@ func (s *Service) DeleteUnreferencedFiles(ctx context.Context, writtenBefore tim
 }
 
 func (s *Service) deleteCompanyFiles(ctx context.Context, companyID string, writtenBefore time.Time) error {
+	if err := s.Files.DeleteQuarantinedFiles(companyID, writtenBefore.Add(-quarantinePeriod)); err != nil {
+		return err
+	}
 	files, err := s.Files.ListFiles(companyID, writtenBefore)
 	if err != nil || len(files) == 0 {
 		return err
@@ -71,7 +77,7 @@ func (s *Service) deleteCompanyFiles(ctx context.Context, companyID string, writ
 		if err := dropReferencedFiles(tx.DB, companyID, files); err != nil {
 			return err
 		}
-		return filestore.DeleteFiles(slices.Collect(maps.Values(files)))
+		return s.Files.QuarantineFiles(slices.Collect(maps.Values(files)))
 	})
 }
 

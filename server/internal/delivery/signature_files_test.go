@@ -2,6 +2,7 @@ package delivery_test
 
 import (
 	"net/http"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -30,6 +31,21 @@ func TestDeleteUnreferencedFiles_DeletesOldSignatureOfRefusedRequest(t *testing.
 
 	assert.Equal(t, 1, f.deleteUnreferencedFiles(t, time.Now().Add(-time.Hour)))
 	assert.Equal(t, 0, f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
+}
+
+func TestDeleteUnreferencedFiles_QuarantinesFileFor30Days(t *testing.T) {
+	f := newFixture(t)
+	f.postSignedDelivery(f.server.NewSignatureImage(), object{"employeeId": model.NewID()}).RequireStatus(http.StatusUnprocessableEntity)
+	listQuarantinedFiles := func(dayCount int) []string {
+		f.deleteUnreferencedFiles(t, time.Now().AddDate(0, 0, dayCount))
+		paths, err := filepath.Glob(filepath.Join(f.server.FilesDirectory, "quarantine", f.ID, "*", "*"))
+		require.NoError(t, err)
+		return paths
+	}
+
+	assert.Len(t, listQuarantinedFiles(1), 1)
+	assert.Len(t, listQuarantinedFiles(29), 1)
+	assert.Empty(t, listQuarantinedFiles(31))
 }
 
 func TestDeleteUnreferencedFiles_KeepsSignatureOfVoidedDelivery(t *testing.T) {

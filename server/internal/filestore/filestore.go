@@ -26,7 +26,7 @@ func Open(directory string) (*Store, error) {
 
 // WriteFile stores content and returns its SHA-256 in hexadecimal. The file is durable on
 // return, so call it before the transaction that refers to it. Equal content is stored once.
-// The periodic cleanup deletes every file that its query for references does not return.
+// The periodic cleanup removes every file that its query for references does not return.
 func (s *Store) WriteFile(companyID string, content []byte) (string, error) {
 	hash := model.HashBytes(content)
 	path := s.getPath(companyID, hash)
