@@ -32,8 +32,14 @@ export class FakeSystemNotifications implements SystemNotifications {
     }
   };
 
-  scheduleNotifications = async (notifications: readonly ScheduledNotification[]) => {
-    this.scheduledNotifications = notifications;
+  scheduleNotifications = async (
+    notifications: readonly ScheduledNotification[],
+    retainedIds: readonly string[],
+  ) => {
+    this.scheduledNotifications = [
+      ...this.scheduledNotifications.filter(({ id }) => retainedIds.includes(id)),
+      ...notifications,
+    ];
   };
 
   cancelNotifications = async () => {

@@ -26,8 +26,11 @@ export interface SystemNotifications {
   requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
   displayNotification(notification: LocalNotification): Promise<void>;
-  /** Replaces every scheduled notification with `notifications`. */
-  scheduleNotifications(notifications: readonly ScheduledNotification[]): Promise<void>;
+  /** Schedules `notifications` and cancels the other scheduled ones, except those in `retainedIds`. */
+  scheduleNotifications(
+    notifications: readonly ScheduledNotification[],
+    retainedIds: readonly string[],
+  ): Promise<void>;
   /** Removes the displayed and the scheduled notifications. */
   cancelNotifications(): Promise<void>;
   /** Also reports the press that launched the app. Returns the unsubscribe function. */

@@ -83,9 +83,15 @@ describe('display', () => {
     await expect(createAdapter().displayNotification(NOTIFICATION)).rejects.toThrow('Failed');
   });
 
-  it('replaces the scheduled notifications with inexact alarms', async () => {
-    await createAdapter().scheduleNotifications([{ ...NOTIFICATION, timestamp: 1000 }]);
-    expect(notifee.cancelTriggerNotifications).toHaveBeenCalled();
+  it('cancels only the triggers that are neither scheduled again nor retained', async () => {
+    notifee.getTriggerNotificationIds.mockResolvedValueOnce(['today', 'first', 'obsolete']);
+    await createAdapter().scheduleNotifications([{ ...NOTIFICATION, timestamp: 1000 }], ['today']);
+    expect(notifee.cancelTriggerNotification.mock.calls).toEqual([['obsolete']]);
+    expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
+  });
+
+  it('schedules notifications with inexact alarms', async () => {
+    await createAdapter().scheduleNotifications([{ ...NOTIFICATION, timestamp: 1000 }], []);
     expect(notifee.createTriggerNotification.mock.lastCall[1]).toMatchObject({
       timestamp: 1000,
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },

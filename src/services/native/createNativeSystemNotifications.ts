@@ -73,8 +73,13 @@ export function createNativeSystemNotifications(storage: KeyValueStore): SystemN
       await notifee.displayNotification(await prepareNotification(notification));
     },
 
-    async scheduleNotifications(notifications) {
-      await notifee.cancelTriggerNotifications();
+    async scheduleNotifications(notifications, retainedIds) {
+      const expectedIds = new Set([...retainedIds, ...notifications.map(({ id }) => id)]);
+      for (const id of await notifee.getTriggerNotificationIds()) {
+        if (!expectedIds.has(id)) {
+          await notifee.cancelTriggerNotification(id);
+        }
+      }
       for (const notification of notifications) {
         await notifee.createTriggerNotification(await prepareNotification(notification), {
           type: TriggerType.TIMESTAMP,

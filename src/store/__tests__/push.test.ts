@@ -167,6 +167,15 @@ describe('reminders', () => {
     ]);
   });
 
+  it("keeps today's after a restart past 08:00, until nothing is due today", async () => {
+    await setDueDates(['2099-03-01']);
+    jest.setSystemTime(Date.parse('2099-03-01T11:30Z'));
+    await harness.restart();
+    expect(getGateway().scheduledNotifications).toMatchObject([{ id: 'reminder-2099-03-01' }]);
+    await setDueDates([]);
+    expect(getGateway().scheduledNotifications).toEqual([]);
+  });
+
   it('schedules at most 20', async () => {
     await setDueDates(Array.from({ length: 60 }, (_, day) => addCalendarDays('2099-03-01', day)));
     expect(getGateway().scheduledNotifications).toHaveLength(20);

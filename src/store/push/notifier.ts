@@ -81,20 +81,24 @@ export function createNotifier({
 
   async function scheduleReminders(reminders: Reminder[], language: Language): Promise<void> {
     const t = i18next.getFixedT(language, 'notifications');
-    const notifications = reminders
-      .filter(({ timestamp }) => timestamp > Date.now())
-      .map(({ date, timestamp, lineCount, target }) => ({
-        id: `reminder-${date}`,
-        timestamp,
-        title: t('reminder.title'),
-        body: t('reminder.body', { count: lineCount }),
-        channelName: t('channelName'),
-        data: target,
-      }));
-    const json = JSON.stringify(notifications);
+    const expectedNotifications = reminders.map(({ date, timestamp, lineCount, target }) => ({
+      id: `reminder-${date}`,
+      timestamp,
+      title: t('reminder.title'),
+      body: t('reminder.body', { count: lineCount }),
+      channelName: t('channelName'),
+      data: target,
+    }));
+    const now = Date.now();
+    const notifications = expectedNotifications.filter(({ timestamp }) => timestamp > now);
+    // Android can fire an inexact alarm an hour late, so today's may be pending after its timestamp.
+    const retainedIds = expectedNotifications
+      .filter(({ timestamp }) => timestamp <= now)
+      .map(({ id }) => id);
+    const json = JSON.stringify([notifications, retainedIds]);
     if (json !== scheduledJson) {
       scheduledJson = undefined;
-      await pushGateway.scheduleNotifications(notifications);
+      await pushGateway.scheduleNotifications(notifications, retainedIds);
       scheduledJson = json;
     }
   }
