@@ -1,5 +1,5 @@
 import { compareText, createSearchMatcher, normalizeSearchText } from './search';
-import type { EmployeeStatus, PpeFile } from './types';
+import type { Employee, EmployeeStatus, PpeFile } from './types';
 
 export type StatusFilter = EmployeeStatus | 'all';
 
@@ -28,13 +28,20 @@ export function suggestJobTitles(jobTitles: string[], query: string): string[] {
     : jobTitles.filter(title => matchesQuery(normalizeSearchText(title)));
 }
 
-/** Reports whether an employee other than `id` has `registrationNo`, regardless of case. */
-export function isRegistrationNoTaken(
+/** Returns the employee other than `id` who has `registrationNo`, regardless of case. */
+export function findRegistrationNoOwner(
   files: PpeFile[],
   { id, registrationNo }: { id: string; registrationNo: string },
-): boolean {
+): Employee | undefined {
   const key = registrationNo.toLowerCase();
-  return files.some(
+  return files.find(
     ({ employee }) => employee.id !== id && employee.registrationNo.toLowerCase() === key,
-  );
+  )?.employee;
+}
+
+export function isRegistrationNoTaken(
+  files: PpeFile[],
+  employee: { id: string; registrationNo: string },
+): boolean {
+  return findRegistrationNoOwner(files, employee) !== undefined;
 }

@@ -78,6 +78,8 @@ export type QueueEntry = QueueOperation & {
   state: QueueEntryState;
 };
 
+export const PENDING_STATE: QueueEntryState = { status: 'pending', serverErrorCount: 0 };
+
 /** A delivery has at most one signature entry, so a new signature replaces a failed one. */
 export function getSignatureEntryId(deliveryId: string): string {
   return `${deliveryId}-signature`;
@@ -90,6 +92,21 @@ export function getRecordId(entry: QueueEntry): string {
 
 export function getSignatureFileName(entry: QueueEntry): string | null {
   return 'signatureFileName' in entry ? entry.signatureFileName : null;
+}
+
+/** Reports whether the server refused `entry` with the error code `code`. */
+export function isRefusedWithCode({ state }: QueueEntry, code: string): boolean {
+  return (
+    state.status === 'failed' && state.failure.reason === 'refused' && state.failure.code === code
+  );
+}
+
+/** Returns `entry` as an entry of `employee`. */
+export function reassignEntry(entry: QueueEntry, employee: Employee): QueueEntry {
+  const fields = { employeeId: employee.id, employeeName: employee.name };
+  return entry.kind === 'delivery'
+    ? { ...entry, ...fields, input: { ...entry.input, employeeId: employee.id } }
+    : { ...entry, ...fields };
 }
 
 /** Reports whether the server offered to record `entry` as delivered before the termination. */

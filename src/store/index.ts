@@ -23,6 +23,7 @@ export {
 } from './sync/enqueueThunks';
 export {
   discardQueueEntry,
+  reassignToExistingEmployee,
   recordBeforeTermination,
   refreshData,
   retryQueueEntry,

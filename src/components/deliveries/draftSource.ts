@@ -17,6 +17,8 @@ export interface DeliveryDraft {
   /** Sent unchanged unless the user picks another date. */
   deliveredAt: string;
   confirmMethod: ConfirmMethod;
+  /** Locks `confirmMethod`, because the edit deletes a signature and must capture a new one. */
+  isSignatureRequired?: boolean;
   /** Saves on the server in place of the queue, which rules out a signature and a location. */
   serverAction?: {
     label: string;

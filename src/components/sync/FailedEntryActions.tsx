@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { canRecordBeforeTermination, type QueueEntry } from '../../domain/queueEntry';
+import { selectExistingEmployee, useAppSelector } from '../../store';
 import { spacing, useIsCompactLayout } from '../../styles';
 import { Button } from '../ui';
 import type { FailedEntryHandlers } from './useFailedEntryActions';
@@ -16,8 +17,16 @@ interface FailedEntryActionsProps {
 export function FailedEntryActions({ entry, handlers }: FailedEntryActionsProps) {
   const { t } = useTranslation('sync');
   const isCompact = useIsCompactLayout();
+  const existingEmployee = useAppSelector(state => selectExistingEmployee(state, entry.id));
   return (
     <View style={styles.actions}>
+      {existingEmployee && (
+        <Button
+          size="medium"
+          label={t('reassign.action', { name: existingEmployee.name })}
+          onPress={() => handlers.reassign(entry)}
+        />
+      )}
       {canRecordBeforeTermination(entry) && (
         <Button
           size="medium"

@@ -5,19 +5,21 @@ import { useTranslation } from 'react-i18next';
 import type { QueueEntry } from '../../domain/queueEntry';
 import type { PpeFile } from '../../domain/types';
 import {
+  reassignToExistingEmployee,
   recordBeforeTermination,
   retryQueueEntry,
   selectActiveCompany,
+  selectExistingEmployee,
   selectPpeFile,
   useAppStore,
 } from '../../store';
 import { showErrorToast } from '../form';
 import { ReturnSheet } from '../returns/ReturnSheet';
-import { showToast } from '../ui';
+import { ConfirmationSheet, showToast } from '../ui';
 import { DiscardEntrySheet } from './DiscardEntrySheet';
 
 export type FailedEntryHandlers = Record<
-  'recordBeforeTermination' | 'retry' | 'edit' | 'discard',
+  'recordBeforeTermination' | 'reassign' | 'retry' | 'edit' | 'discard',
   (entry: QueueEntry) => unknown
 >;
 
@@ -77,10 +79,31 @@ export function useFailedEntryActions(onDiscarded?: (entry: QueueEntry) => void)
     );
   }
 
+  function confirmReassignment({ id, employeeName }: QueueEntry) {
+    const employee = selectExistingEmployee(store.getState(), id);
+    if (employee === undefined) {
+      return;
+    }
+    const { name, registrationNo } = employee;
+    setSheet(
+      <ConfirmationSheet
+        visible
+        title={t('reassign.title')}
+        message={t('reassign.message', { name, registrationNo, addedName: employeeName })}
+        confirmLabel={t('reassign.action', { name })}
+        onConfirm={() =>
+          store.dispatch(reassignToExistingEmployee(id)).then(closeSheet, showErrorToast)
+        }
+        onClose={closeSheet}
+      />,
+    );
+  }
+
   const handlers: FailedEntryHandlers = {
     recordBeforeTermination: ({ id }) =>
       store.dispatch(recordBeforeTermination(id)).catch(showErrorToast),
     retry: ({ id }) => store.dispatch(retryQueueEntry(id)).catch(showErrorToast),
+    reassign: confirmReassignment,
     edit: editEntry,
     discard: confirmDiscard,
   };

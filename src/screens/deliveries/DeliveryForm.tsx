@@ -131,7 +131,9 @@ export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps
         location={serverAction ? undefined : location}
         onChange={changeDate}
       />
-      {!serverAction && <ConfirmMethodField control={form.control} />}
+      {!serverAction && !draft?.isSignatureRequired && (
+        <ConfirmMethodField control={form.control} />
+      )}
 
       {isPickerOpen && (
         <CatalogPickerSheet

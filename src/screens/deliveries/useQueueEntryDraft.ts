@@ -21,6 +21,7 @@ export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftSta
   if (entry?.kind !== 'delivery' || entry.state.status !== 'failed') {
     return { failure: { message: t('editUnavailable.notFailed') } };
   }
+  const isSignatureRequired = isSignedLater || entry.signatureFileName !== null;
   return {
     draft: {
       source,
@@ -32,7 +33,8 @@ export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftSta
       file,
       lines: restoreDraftLines(entry, file),
       deliveredAt: entry.input.deliveredAt,
-      confirmMethod: isSignedLater ? 'onsite' : entry.input.confirmMethod,
+      confirmMethod: isSignatureRequired ? 'onsite' : entry.input.confirmMethod,
+      isSignatureRequired,
     },
   };
 }

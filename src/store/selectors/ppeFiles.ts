@@ -3,13 +3,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { deriveOpenAlerts } from '../../domain/alerts';
 import { sumQuantitiesInUse } from '../../domain/catalog';
 import { buildDashboardLists, type EmployeeLine } from '../../domain/dashboard';
-import { countEmployeesByStatus, listJobTitles } from '../../domain/employeeRoster';
-import type { QueueEntry } from '../../domain/queueEntry';
+import {
+  countEmployeesByStatus,
+  findRegistrationNoOwner,
+  listJobTitles,
+} from '../../domain/employeeRoster';
+import { isRefusedWithCode, type QueueEntry } from '../../domain/queueEntry';
 import { applyQueueEntry, createEmptyPpeFile } from '../../domain/queueOperations';
 import { comparePpeFiles, mergeOrderedFiles, type Scope } from '../../domain/snapshot';
 import type { PpeFile } from '../../domain/types';
 import type { RootState } from '../types';
-import { selectQueueEntriesByEmployeeId } from './queue';
+import { selectQueueEntriesByEmployeeId, selectQueueEntry } from './queue';
 import { selectCatalog, selectDueContext, selectIsCompanyArchived, selectSnapshot } from './scope';
 
 const NO_FILES: PpeFile[] = [];
@@ -69,6 +73,16 @@ export const selectPpeFiles = createSelector(
             .sort(comparePpeFiles),
         ),
 );
+
+/** The snapshot's employee whose registration number caused the refusal of the entry `entryId`. */
+export function selectExistingEmployee(state: RootState, entryId: string) {
+  const entry = selectQueueEntry(state, entryId);
+  return entry?.kind === 'employee' &&
+    entry.companyId === selectSnapshot(state)?.scope.companyId &&
+    isRefusedWithCode(entry, 'duplicate_registration_no')
+    ? findRegistrationNoOwner(selectServerFiles(state), entry.input)
+    : undefined;
+}
 
 export const selectEmployeeCounts = createSelector([selectPpeFiles], countEmployeesByStatus);
 

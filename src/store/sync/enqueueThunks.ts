@@ -1,5 +1,6 @@
 import {
   getSignatureEntryId,
+  PENDING_STATE,
   type EmployeeOperation,
   type QueueEntry,
   type QueueOperation,
@@ -21,7 +22,8 @@ import { selectQueueEntry } from '../selectors/queue';
 import { getCorrectedTime, selectSnapshot } from '../selectors/scope';
 import { entriesAdded } from '../slices/syncQueue';
 import type { AppThunk } from '../types';
-import { PENDING_STATE, replaceFailedEntry } from './queueThunks';
+import { mergeSignatureEntry } from './mergeSignatureEntry';
+import { replaceFailedEntry } from './queueThunks';
 
 /**
  * Queues an operation for each of `inputs`. An input with the id of a failed entry replaces that
@@ -62,11 +64,15 @@ function enqueueOperations<Input extends { id: string }>(
       if (queuedEntry === undefined) {
         newEntries.push(createEntry(input));
       } else if (queuedEntry.state.status === 'failed') {
-        // A queued signature attests to the content before the edit.
-        const signatureEntry = selectQueueEntry(state, getSignatureEntryId(input.id));
-        await dispatch(
-          replaceFailedEntry(queuedEntry, createEntry(input), session, signatureEntry),
-        );
+        const replacement = createEntry(input);
+        // A signature entry attests to the content before the edit. After the merge, one write
+        // replaces the content and the signature together.
+        const failedEntry = await mergeSignatureEntry(queuedEntry, {
+          ...session,
+          dispatch,
+          getState,
+        });
+        await dispatch(replaceFailedEntry(failedEntry, replacement, session));
       }
     }
     await session.queueStorage.addEntries(newEntries);

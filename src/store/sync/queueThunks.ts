@@ -1,33 +1,36 @@
 import {
   findDependentEntries,
   getSignatureFileName,
+  PENDING_STATE,
+  reassignEntry,
   type QueueEntry,
-  type QueueEntryState,
   type QueueFailure,
 } from '../../domain/queueEntry';
-import { selectAllQueueEntries, selectQueueEntry } from '../selectors/queue';
+import { selectExistingEmployee } from '../selectors/ppeFiles';
+import {
+  selectAllQueueEntries,
+  selectEmployeeQueueEntries,
+  selectQueueEntry,
+} from '../selectors/queue';
 import { entriesRemoved, entryUpdated } from '../slices/syncQueue';
 import type { AppThunk, Session } from '../types';
-import { deleteSignatureFile, deleteStoredEntries } from './entryPersistence';
-
-export const PENDING_STATE: QueueEntryState = { status: 'pending', serverErrorCount: 0 };
+import { deleteSignatureFile } from './entryPersistence';
 
 const OUTCOME_TIMEOUT_MS = 4_000;
 
 /**
  * Overwrites the row of `failedEntry` with `replacement`, which has the same id, so a crash leaves
  * exactly one of the two. The entries that failed because of it become pending again. Rejects, with
- * nothing changed, when `replacement` cannot be written. `obsoleteEntry` is deleted, not resent.
+ * nothing changed, when `replacement` cannot be written.
  */
 export function replaceFailedEntry(
   failedEntry: QueueEntry,
   replacement: QueueEntry,
   session: Session,
-  obsoleteEntry?: QueueEntry,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { queueStorage, signal } = session;
-    const entries = selectAllQueueEntries(getState()).filter(({ id }) => id !== obsoleteEntry?.id);
+    const entries = selectAllQueueEntries(getState());
     const dependents = findDependentEntries(failedEntry, entries).filter(
       ({ state }) => state.status === 'failed' && state.failure.reason === 'dependencyFailed',
     );
@@ -50,10 +53,6 @@ export function replaceFailedEntry(
     }
 
     await savePendingEntry(replacement, failedEntry.sequence);
-    if (obsoleteEntry !== undefined) {
-      await deleteStoredEntries([obsoleteEntry], queueStorage, services).catch(console.warn);
-      dispatch(entriesRemoved([obsoleteEntry.id]));
-    }
     for (const dependent of dependents) {
       // After a failed write the dependent stays visibly failed, with its own retry action.
       await savePendingEntry(dependent, dependent.sequence).catch(console.warn);
@@ -92,6 +91,31 @@ export function recordBeforeTermination(entryId: string): AppThunk<Promise<void>
 }
 
 /**
+ * Resends the entries of the refused employee entry `entryId` for the result of
+ * selectExistingEmployee. Rejects on a failed write. The employee entry is deleted last, so an
+ * interrupted call can be repeated.
+ */
+export function reassignToExistingEmployee(entryId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { session }) => {
+    const employee = selectExistingEmployee(getState(), entryId);
+    if (session === null || employee === undefined) {
+      return;
+    }
+    for (const entry of selectEmployeeQueueEntries(getState(), entryId)) {
+      if (entry.kind !== 'employee') {
+        const pendingEntry = { ...reassignEntry(entry, employee), state: PENDING_STATE };
+        await session.queueStorage.saveEntry(pendingEntry);
+        if (!session.signal.aborted) {
+          dispatch(entryUpdated(pendingEntry));
+        }
+      }
+    }
+    await dispatch(discardQueueEntry(entryId));
+    session.syncEngine.synchronize();
+  };
+}
+
+/**
  * Waits briefly for the entry to be sent, and not at all while offline. Resolves to its failure,
  * or to null when it is stored or still queued.
  */
@@ -119,7 +143,14 @@ export function discardQueueEntry(entryId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { session, services }) => {
     const entry = selectQueueEntry(getState(), entryId);
     if (session !== null && entry?.state.status === 'failed') {
-      await deleteStoredEntries([entry], session.queueStorage, services);
+      // After an interrupted mergeSignatureEntry, two entries refer to the same file.
+      const isFileShared = selectAllQueueEntries(getState()).some(
+        other => other !== entry && getSignatureFileName(other) === getSignatureFileName(entry),
+      );
+      await session.queueStorage.removeEntry(entry);
+      if (!isFileShared) {
+        await deleteSignatureFile(entry, services);
+      }
       dispatch(entriesRemoved([entry.id]));
     }
   };

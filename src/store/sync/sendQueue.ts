@@ -1,6 +1,8 @@
 import {
   findDependentEntries,
   getRecordId,
+  isRefusedWithCode,
+  PENDING_STATE,
   type QueueEntry,
   type QueueEntryState,
   type QueueFailure,
@@ -8,9 +10,10 @@ import {
 import { UnreadableFileError } from '../../services/FileUploader';
 import { api } from '../api/api';
 import { isApiError, isRefusal, OFFLINE_ERROR } from '../api/requestError';
-import { selectAllQueueEntries } from '../selectors/queue';
+import { selectAllQueueEntries, selectQueueEntry } from '../selectors/queue';
 import { entryUpdated } from '../slices/syncQueue';
 import { deleteSignatureFile } from './entryPersistence';
+import { mergeSignatureEntry } from './mergeSignatureEntry';
 import type { SyncContext } from './syncContext';
 
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -127,9 +130,31 @@ async function failDependentEntries(context: SyncContext): Promise<void> {
   }
 }
 
+/**
+ * The server offers the recovery from employee_terminated only to a request with a signature, so
+ * such a delivery is resent with its queued signature. Also completes an interrupted merge.
+ */
+async function mergeSignatureEntries(context: SyncContext): Promise<void> {
+  const signatureEntries = selectAllQueueEntries(context.getState()).filter(
+    entry => entry.kind === 'signature',
+  );
+  for (const { deliveryId } of signatureEntries) {
+    const entry = selectQueueEntry(context.getState(), deliveryId);
+    if (entry?.kind !== 'delivery') {
+      continue;
+    }
+    if (entry.signatureFileName !== null) {
+      await mergeSignatureEntry(entry, context).catch(console.warn);
+    } else if (isRefusedWithCode(entry, 'employee_terminated')) {
+      await mergeSignatureEntry({ ...entry, state: PENDING_STATE }, context).catch(console.warn);
+    }
+  }
+}
+
 /** Sends the pending entries one at a time, in order. Rejects when one of them needs a retry. */
 export async function sendQueue(context: SyncContext): Promise<void> {
   while (true) {
+    await mergeSignatureEntries(context);
     await failDependentEntries(context);
     const entries = selectAllQueueEntries(context.getState());
     const nextEntry = entries.find(entry => entry.state.status === 'pending');

@@ -44,6 +44,12 @@ export const sync = {
     discard: 'Discard',
     recordBeforeTermination: 'Record as delivered before termination',
   },
+  reassign: {
+    action: 'Use {{name}}',
+    title: 'Is this the same person?',
+    message:
+      '{{name}} already has registration number {{registrationNo}}. Everything you recorded for {{addedName}}, signatures included, will go to that file, and no new employee will be added.',
+  },
   edit: { deliveryTitle: 'Edit delivery', notSent: 'Not sent' },
   editUnavailable: {
     notFailed: 'This record has already been sent again.',

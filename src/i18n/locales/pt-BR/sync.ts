@@ -47,6 +47,12 @@ export const sync: typeof english = {
     discard: 'Descartar',
     recordBeforeTermination: 'Registrar como entregue antes do desligamento',
   },
+  reassign: {
+    action: 'Usar {{name}}',
+    title: 'É a mesma pessoa?',
+    message:
+      '{{name}} já tem a matrícula {{registrationNo}}. Tudo o que você registrou para {{addedName}}, inclusive as assinaturas, irá para essa ficha, e nenhum funcionário novo será cadastrado.',
+  },
   edit: { deliveryTitle: 'Editar entrega', notSent: 'Não enviada' },
   editUnavailable: {
     notFailed: 'Este registro já foi reenviado.',
