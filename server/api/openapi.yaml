@@ -835,6 +835,82 @@ paths:
         '204':
           description: Done.
         default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/kits:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    post:
+      operationId: createKit
+      tags: [kits]
+      summary: Add a kit (admin).
+      description: >-
+        A job title belongs to one kit, so a title that another kit has moves to this one.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/KitInput' }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Kit' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Kit' }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: listKits
+      tags: [kits]
+      summary: List the kits by name (staff).
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/KitList' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/kits/{kitId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/KitId' }
+    put:
+      operationId: updateKit
+      tags: [kits]
+      summary: Edit, archive or restore a kit (admin).
+      description: >-
+        An archived kit has no job titles.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/KitInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Kit' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/job-titles:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listJobTitles
+      tags: [kits]
+      summary: List the job titles of the company, largest headcount first (staff).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobTitleList' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -865,6 +941,7 @@ components:
       { name: deliveryId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     ReturnId:
       { name: returnId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    KitId: { name: kitId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     UnitFilter: { name: unitId, in: query, schema: { $ref: '#/components/schemas/Id' } }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 2000 } }
     Limit:
@@ -893,8 +970,8 @@ components:
     StatusChangeState: { type: string, enum: [scheduled, applied, cancelled, voided] }
     PpeCategory:
       { type: string, enum: [head, eyes, hearing, respiratory, hands, feet, body, fall, other] }
-    ConfirmMethod: { type: string, enum: [online, onsite] }
-    ConfirmState: { type: string, enum: [pending, confirmed, disputed] }
+    ConfirmMethod: { type: string, enum: [online, onsite, prior_record] }
+    ConfirmState: { type: string, enum: [pending, confirmed, disputed, not_required] }
     ConfirmChannel: { type: string, enum: [signature, account, link] }
     LineState: { type: string, enum: [in_use, returned, replaced] }
     ReturnReason: { type: string, enum: [worn, damaged, lost, expired, termination] }
@@ -1116,8 +1193,7 @@ components:
           hireDate,
           status,
           userId,
-          createdAt,
-        ]
+          createdAt, badgeCode]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         companyId: { $ref: '#/components/schemas/Id' }
@@ -1130,6 +1206,7 @@ components:
         status: { $ref: '#/components/schemas/EmployeeStatus' }
         userId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
         createdAt: { type: string, format: date-time }
+        badgeCode: { type: string, nullable: true }
     EmployeeList:
       type: object
       required: [items, nextCursor]
@@ -1159,6 +1236,7 @@ components:
           }
         hireDate: { $ref: '#/components/schemas/CalendarDate' }
         inviteEmail: { allOf: [{ $ref: '#/components/schemas/EmailAddress' }], nullable: true }
+        badgeCode: { type: string, maxLength: 200, nullable: true, description: 'The text of the barcode or QR code on the badge. Unique within the company.' }
     EmployeeUpdate:
       type: object
       additionalProperties: false
@@ -1176,6 +1254,7 @@ components:
             description: 'National or international format.',
           }
         hireDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        badgeCode: { type: string, maxLength: 200, nullable: true, description: 'The text of the barcode or QR code on the badge. Unique within the company.' }
     LineInUse:
       type: object
       required:
@@ -1252,6 +1331,7 @@ components:
             additionalProperties: { type: string },
             description: 'The last delivered size, by ppeItemId.',
           }
+        scheduledStatusChange: { $ref: '#/components/schemas/ScheduledStatusChange' }
     Acknowledgement:
       type: object
       required: [version, text]
@@ -1260,11 +1340,12 @@ components:
         text: { type: string }
     SnapshotReferenceData:
       type: object
-      required: [company, ppeItems, acknowledgement]
+      required: [company, ppeItems, acknowledgement, kits]
       properties:
         company: { $ref: '#/components/schemas/Company' }
         ppeItems: { type: array, items: { $ref: '#/components/schemas/PpeItem' } }
         acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+        kits: { type: array, items: { $ref: '#/components/schemas/Kit' }, description: 'Archived kits included.' }
     SnapshotPage:
       type: object
       required: [cursor, hasMore, isReset, serverTime, ppeFiles, removedEmployeeIds]
@@ -1800,3 +1881,55 @@ components:
       properties:
         type: { $ref: '#/components/schemas/LiveEventType' }
         companyId: { $ref: '#/components/schemas/Id' }
+    KitEntry:
+      type: object
+      required: [ppeItemId, alternativePpeItemIds, quantity, replaceIntervalDays]
+      properties:
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        alternativePpeItemIds: { type: array, items: { $ref: '#/components/schemas/Id' }, maxItems: 10, description: 'Items that satisfy the entry too.' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        replaceIntervalDays: { type: integer, minimum: 1, maximum: 36500, nullable: true, description: 'Overrides the interval of the item and its alternatives.' }
+    Kit:
+      type: object
+      required: [id, name, jobTitles, entries, archived]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        jobTitles: { type: array, items: { type: string }, description: 'Matched regardless of case and accents.' }
+        entries: { type: array, items: { $ref: '#/components/schemas/KitEntry' }, description: 'Empty means that no PPE is required.' }
+        archived: { type: boolean }
+    KitList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Kit' } }
+        nextCursor: { type: string, nullable: true }
+    KitInput:
+      type: object
+      additionalProperties: false
+      required: [name, jobTitles, entries]
+      properties:
+        id: { allOf: [{ $ref: '#/components/schemas/Id' }], description: 'On creation, makes the request idempotent. Ignored on update.' }
+        name: { $ref: '#/components/schemas/Name' }
+        jobTitles: { type: array, items: { $ref: '#/components/schemas/Name' }, maxItems: 1000 }
+        entries: { type: array, items: { $ref: '#/components/schemas/KitEntry' }, maxItems: 50 }
+        archived: { type: boolean }
+    JobTitle:
+      type: object
+      required: [name, employeeCount, kitId]
+      properties:
+        name: { type: string }
+        employeeCount: { type: integer, description: 'Employees who are not terminated.' }
+        kitId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+    JobTitleList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/JobTitle' } }
+    ScheduledStatusChange:
+      type: object
+      required: [id, to, effectiveDate]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        to: { $ref: '#/components/schemas/EmployeeStatus' }
+        effectiveDate: { $ref: '#/components/schemas/CalendarDate' }

@@ -319,6 +319,32 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.notificationReadInput,
       }),
     }),
+    createKit: build.mutation<CreateKitApiResponse, CreateKitApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/kits`,
+        method: 'POST',
+        body: queryArg.kitInput,
+      }),
+    }),
+    listKits: build.query<ListKitsApiResponse, ListKitsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/kits`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    updateKit: build.mutation<UpdateKitApiResponse, UpdateKitApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/kits/${queryArg.kitId}`,
+        method: 'PUT',
+        body: queryArg.kitInput,
+      }),
+    }),
+    listJobTitles: build.query<ListJobTitlesApiResponse, ListJobTitlesApiArg>({
+      query: queryArg => ({ url: `/companies/${queryArg.companyId}/job-titles` }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -572,6 +598,29 @@ export type MarkNotificationsReadApiResponse = unknown;
 export type MarkNotificationsReadApiArg = {
   notificationReadInput: NotificationReadInput;
 };
+export type CreateKitApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Kit
+  | /** status 201 Created. */ Kit;
+export type CreateKitApiArg = {
+  companyId: Id;
+  kitInput: KitInput;
+};
+export type ListKitsApiResponse = /** status 200 OK. */ KitList;
+export type ListKitsApiArg = {
+  companyId: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type UpdateKitApiResponse = /** status 200 OK. */ Kit;
+export type UpdateKitApiArg = {
+  companyId: Id;
+  kitId: Id;
+  kitInput: KitInput;
+};
+export type ListJobTitlesApiResponse = /** status 200 OK. */ JobTitleList;
+export type ListJobTitlesApiArg = {
+  companyId: Id;
+};
 export type ApiError = {
   /** Stable identifier, such as employee_terminated. */
   code: string;
@@ -714,6 +763,7 @@ export type Employee = {
   status: EmployeeStatus;
   userId: Id | null;
   createdAt: string;
+  badgeCode: string | null;
 };
 export type PpeCategory =
   'head' | 'eyes' | 'hearing' | 'respiratory' | 'hands' | 'feet' | 'body' | 'fall' | 'other';
@@ -730,7 +780,7 @@ export type LineInUse = {
   lot: string | null;
   dueReplaceDate: CalendarDate | null;
 };
-export type ConfirmState = 'pending' | 'confirmed' | 'disputed';
+export type ConfirmState = 'pending' | 'confirmed' | 'disputed' | 'not_required';
 export type UserReference = {
   id: Id;
   name: string;
@@ -754,6 +804,11 @@ export type UnconfirmedDelivery = {
   lines: DeliveredItem[];
   acknowledgementText: string;
 };
+export type ScheduledStatusChange = {
+  id: Id;
+  to: EmployeeStatus;
+  effectiveDate: CalendarDate;
+};
 export type PpeFile = {
   employee: Employee;
   linesInUse: LineInUse[];
@@ -762,6 +817,7 @@ export type PpeFile = {
   lastSizes: {
     [key: string]: string;
   };
+  scheduledStatusChange?: ScheduledStatusChange;
 };
 export type PpeItem = {
   id: Id;
@@ -781,10 +837,30 @@ export type Acknowledgement = {
   version: number;
   text: string;
 };
+export type Quantity = number;
+export type KitEntry = {
+  ppeItemId: Id;
+  /** Items that satisfy the entry too. */
+  alternativePpeItemIds: Id[];
+  quantity: Quantity;
+  /** Overrides the interval of the item and its alternatives. */
+  replaceIntervalDays: number | null;
+};
+export type Kit = {
+  id: Id;
+  name: string;
+  /** Matched regardless of case and accents. */
+  jobTitles: string[];
+  /** Empty means that no PPE is required. */
+  entries: KitEntry[];
+  archived: boolean;
+};
 export type SnapshotReferenceData = {
   company: Company;
   ppeItems: PpeItem[];
   acknowledgement: Acknowledgement;
+  /** Archived kits included. */
+  kits: Kit[];
 };
 export type SnapshotPage = {
   /** Pass it to the next request. */
@@ -814,6 +890,8 @@ export type EmployeeInput = {
   phone?: string | null;
   hireDate: CalendarDate;
   inviteEmail?: EmailAddress | null;
+  /** The text of the barcode or QR code on the badge. Unique within the company. */
+  badgeCode?: string | null;
 };
 export type EmployeeUpdate = {
   name: Name;
@@ -823,9 +901,11 @@ export type EmployeeUpdate = {
   /** National or international format. */
   phone?: string | null;
   hireDate: CalendarDate | null;
+  /** The text of the barcode or QR code on the badge. Unique within the company. */
+  badgeCode?: string | null;
 };
 export type TimelineEntryKind = 'delivery' | 'return' | 'status_change' | 'assignment_change';
-export type ConfirmMethod = 'online' | 'onsite';
+export type ConfirmMethod = 'online' | 'onsite' | 'prior_record';
 export type ConfirmChannel = 'signature' | 'account' | 'link';
 export type Voiding = {
   reason: string;
@@ -978,7 +1058,6 @@ export type PpeItemInput = {
   /** On creation, makes the request idempotent. Ignored on update. */
   id?: Id;
 };
-export type Quantity = number;
 export type ReplacedLineInput = {
   returnId: Id;
   lineId: Id;
@@ -1110,4 +1189,25 @@ export type NotificationList = {
 export type NotificationReadInput = {
   /** Omit it to mark all. */
   notificationIds?: Id[];
+};
+export type KitInput = {
+  /** On creation, makes the request idempotent. Ignored on update. */
+  id?: Id;
+  name: Name;
+  jobTitles: Name[];
+  entries: KitEntry[];
+  archived?: boolean;
+};
+export type KitList = {
+  items: Kit[];
+  nextCursor: string | null;
+};
+export type JobTitle = {
+  name: string;
+  /** Employees who are not terminated. */
+  employeeCount: number;
+  kitId: Id | null;
+};
+export type JobTitleList = {
+  items: JobTitle[];
 };
