@@ -2,6 +2,7 @@ import { inviteAccount, registerAccount, type ServerAccess } from '../../dev/see
 import { seedCatalog } from '../../dev/seed/catalog';
 import { SEED_TIME_ZONE } from '../../dev/seed/dates';
 import { jobs } from '../../dev/seed/jobs';
+import { createKit, type KitDetails } from '../../dev/seed/kits';
 import { addEmployee } from '../../dev/seed/workforce';
 import type { Company } from '../../src/domain/types';
 import { createAccountDetails } from './app';
@@ -36,6 +37,14 @@ export async function createPlant(server: ServerAccess) {
     admin,
     technician,
     technicianApi,
+    /** Adds a kit, by default the welder's. */
+    createKit: (details: Partial<KitDetails> = {}) =>
+      createKit(scope, {
+        name: 'Welding',
+        jobTitles: [jobs.welder.titles.en],
+        itemKeys: jobs.welder.itemKeys,
+        ...details,
+      }),
     /** Adds an active welder and returns the builder of their history. */
     addEmployee: (name: string) =>
       addEmployee(scope, { name, registrationNo: nextRegistrationNo++, job: jobs.welder }),

@@ -95,11 +95,11 @@ export function createEmployeeOperation(
   companyId: string,
   createdAt: string,
 ): EmployeeOperation {
-  const { inviteEmail, phone = null, ...fields } = input;
+  const { inviteEmail, phone = null, badgeCode = null, ...fields } = input;
   return {
     kind: 'employee',
     input,
-    employee: { ...fields, phone, companyId, createdAt, status: 'active', userId: null },
+    employee: { ...fields, phone, badgeCode, companyId, createdAt, status: 'active', userId: null },
   };
 }
 

@@ -30,6 +30,7 @@ export {
   waitForEntryFailure,
 } from './sync/queueThunks';
 
+export * from './selectors/kits';
 export * from './selectors/notifications';
 export * from './selectors/ppeFiles';
 export * from './selectors/queue';

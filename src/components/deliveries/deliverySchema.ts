@@ -50,7 +50,7 @@ export function createDeliverySchema(
       .min(1, t('errors.noItems'))
       .max(MAX_LINE_COUNT, t('errors.tooManyItems', { max: MAX_LINE_COUNT })),
     date: z.iso.date(),
-    confirmMethod: z.enum(['onsite', 'online']),
+    confirmMethod: z.enum(['onsite', 'online', 'prior_record']),
   });
 }
 

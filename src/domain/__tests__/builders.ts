@@ -2,6 +2,8 @@ import type {
   Company,
   DeliveryInput,
   Employee,
+  Kit,
+  KitEntry,
   LineInUse,
   PpeFile,
   PpeItem,
@@ -31,6 +33,27 @@ export function buildPpeItem(overrides: Partial<PpeItem> = {}): PpeItem {
   };
 }
 
+export function buildKitEntry(overrides: Partial<KitEntry> = {}): KitEntry {
+  return {
+    ppeItemId: 'gloves',
+    alternativePpeItemIds: [],
+    quantity: 1,
+    replaceIntervalDays: null,
+    ...overrides,
+  };
+}
+
+export function buildKit(overrides: Partial<Kit> = {}): Kit {
+  return {
+    id: 'welding',
+    name: 'Welding',
+    jobTitles: ['Welder'],
+    entries: [buildKitEntry()],
+    archived: false,
+    ...overrides,
+  };
+}
+
 export function buildReferenceData(): SnapshotReferenceData {
   const company: Company = {
     id: 'acme',
@@ -50,6 +73,7 @@ export function buildReferenceData(): SnapshotReferenceData {
     company,
     ppeItems: [buildPpeItem()],
     acknowledgement: { version: 2, text: 'Received.' },
+    kits: [],
   };
 }
 
@@ -103,6 +127,7 @@ export function buildPpeFile(
       hireDate: null,
       status: 'active',
       userId: null,
+      badgeCode: null,
       createdAt: NOW,
       ...employee,
     },

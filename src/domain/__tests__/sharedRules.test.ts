@@ -1,7 +1,14 @@
 import sharedRules from '../../../testdata/shared-rules.json';
+import { getEmployeeCoverage } from '../kits';
 import { calculateDueDate, deductLineQuantity } from '../lines';
 import { createSearchMatcher, getEmployeeSearchText, normalizeSearchText } from '../search';
-import { buildLine, buildPpeFile } from './builders';
+import {
+  buildKit,
+  buildKitEntry,
+  buildLine,
+  buildPpeFile,
+  buildUnconfirmedDelivery,
+} from './builders';
 
 it.each(sharedRules.dueDate)('due date: $name', ({ expected, ...options }) => {
   expect(calculateDueDate(options)).toBe(expected);
@@ -22,4 +29,22 @@ it.each(sharedRules.searchMatch)('search match: $name', testCase => {
   const { query, employeeName, registrationNo, expected } = testCase;
   const { employee } = buildPpeFile({ name: employeeName, registrationNo });
   expect(createSearchMatcher(query)(getEmployeeSearchText(employee))).toBe(expected);
+});
+
+it.each(sharedRules.kitGaps)('kit gaps: $name', ({ today, entries, linesInUse, expected }) => {
+  const file = buildPpeFile(
+    {},
+    {
+      linesInUse: linesInUse.map(({ confirmState, ...line }) =>
+        buildLine({ ...line, deliveryId: confirmState }),
+      ),
+      unconfirmedDeliveries: (['pending', 'disputed'] as const).map(confirmState =>
+        buildUnconfirmedDelivery({ id: confirmState, confirmState }),
+      ),
+    },
+  );
+  const kit = entries === null ? undefined : buildKit({ entries: entries.map(buildKitEntry) });
+  const { status, missingEntries } = getEmployeeCoverage(file, kit, today);
+  expect(missingEntries.map(entry => entry.ppeItemId)).toEqual(expected.missingPpeItemIds);
+  expect(status).toBe(expected.coverage);
 });

@@ -5,7 +5,7 @@ import type { SyncedSnapshot, SyncTimes } from '../slices/snapshot';
 import { createVersionedRows, listKeys } from './versionedRows';
 
 /** A snapshot of another version is discarded and pulled again. */
-const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 2;
 const MANIFEST_KEY = 'snapshot:manifest';
 const PART_KEY_PREFIX = 'snapshot:part:';
 /** In UTF-16 code units of JSON, so at most 450 KB in UTF-8. */

@@ -20,7 +20,13 @@ export const domain = {
     termination: 'Termination',
   },
   condition: { good: 'Good', worn: 'Worn', unusable: 'Unusable' },
-  confirmState: { pending: 'Pending', confirmed: 'Confirmed', disputed: 'Disputed' },
+  confirmState: {
+    pending: 'Pending',
+    confirmed: 'Confirmed',
+    disputed: 'Disputed',
+    not_required: 'Prior record',
+  },
+  confirmMethod: { online: 'Online', onsite: 'On site', prior_record: 'Prior record' },
   lineState: { in_use: 'In use', returned: 'Returned', replaced: 'Replaced' },
   role: { admin: 'Admin', technician: 'Safety technician', employee: 'Employee' },
   due: {

@@ -21,7 +21,13 @@ export const domain: typeof english = {
     termination: 'Desligamento',
   },
   condition: { good: 'Bom', worn: 'Desgastado', unusable: 'Inutilizável' },
-  confirmState: { pending: 'Pendente', confirmed: 'Confirmada', disputed: 'Contestada' },
+  confirmState: {
+    pending: 'Pendente',
+    confirmed: 'Confirmada',
+    disputed: 'Contestada',
+    not_required: 'Registro anterior',
+  },
+  confirmMethod: { online: 'Online', onsite: 'Presencial', prior_record: 'Registro anterior' },
   lineState: { in_use: 'Em uso', returned: 'Devolvido', replaced: 'Trocado' },
   role: { admin: 'Administrador', technician: 'Técnico de segurança', employee: 'Funcionário' },
   due: {
