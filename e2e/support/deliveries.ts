@@ -70,10 +70,22 @@ export async function drawSignature(page: Page): Promise<void> {
   await page.mouse.up();
 }
 
+/** Holds the button of the "Hand the phone back" step until the step closes. */
+export async function unlockHandBackStep(page: Page): Promise<void> {
+  const button = page.getByTestId('hand-back-hold');
+  await button.hover();
+  await page.mouse.down();
+  await expect(button).toHaveCount(0);
+  await page.mouse.up();
+}
+
 /** Confirms the drawn signature and waits until the signature screen has closed. */
 export async function confirmSignature(page: Page): Promise<void> {
   await getButton(page, 'Confirm delivery').tap();
   await expect(page.getByTestId('signature-pad')).toHaveCount(0);
+  if (await page.getByTestId('hand-back').isVisible()) {
+    await unlockHandBackStep(page);
+  }
   await expect(getText(page, /^Thank you/)).toHaveCount(0);
 }
 

@@ -6,6 +6,7 @@ import {
   employeeScopeSelected,
   pendingTargetCleared,
   scopeSelected,
+  selectIsPrivacyModeActive,
   selectIsTargetInScope,
   selectPendingTarget,
   useAppDispatch,
@@ -41,7 +42,9 @@ function getRouteAction(target: NotificationTarget) {
 export function NotificationOpener() {
   const navigation = useContext(NavigationContainerRefContext);
   const dispatch = useAppDispatch();
-  const target = useAppSelector(selectPendingTarget);
+  const target = useAppSelector(state =>
+    selectIsPrivacyModeActive(state) ? null : selectPendingTarget(state),
+  );
   const isScopeActive = useAppSelector(
     state => target !== null && selectIsTargetInScope(state, target),
   );

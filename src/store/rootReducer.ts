@@ -8,6 +8,7 @@ import { authSlice } from './slices/auth';
 import { connectionSlice } from './slices/connection';
 import { notificationsSlice } from './slices/notifications';
 import { preferencesSlice } from './slices/preferences';
+import { privacyModeSlice } from './slices/privacyMode';
 import { createResponseCacheReducer } from './slices/responseCache';
 import { snapshotSlice } from './slices/snapshot';
 import { syncQueueSlice } from './slices/syncQueue';
@@ -29,6 +30,7 @@ export function createRootReducer(storage: KeyValueStore) {
     auth: authSlice.reducer,
     connection: connectionSlice.reducer,
     notifications: notificationsSlice.reducer,
+    privacyMode: privacyModeSlice.reducer,
     snapshot: snapshotSlice.reducer,
     syncQueue: syncQueueSlice.reducer,
     activeScope: persistSlice('activeScope', activeScopeSlice.reducer),

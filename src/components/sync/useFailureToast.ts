@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { selectFailedQueueEntries, useAppSelector } from '../../store';
+import { selectFailedQueueEntries, selectIsPrivacyModeActive, useAppSelector } from '../../store';
 import { showToast } from '../ui';
 import { getEntryTitle } from './entryTexts';
 
@@ -13,13 +13,14 @@ const TOAST_DELAY_MS = 500;
 export function useFailureToast(): void {
   const { t } = useTranslation('sync');
   const failedEntries = useAppSelector(selectFailedQueueEntries, shallowEqual);
+  const isDeferred = useAppSelector(selectIsPrivacyModeActive);
   // Each failure is a new object, so an entry that fails again after a retry is reported again.
   const [reportedEntries] = useState(() => new WeakSet(failedEntries));
 
   useEffect(() => {
     const newEntries = failedEntries.filter(entry => !reportedEntries.has(entry));
     const [firstEntry] = newEntries;
-    if (firstEntry === undefined) {
+    if (firstEntry === undefined || isDeferred) {
       return;
     }
     const timer = setTimeout(() => {
@@ -31,5 +32,5 @@ export function useFailureToast(): void {
       });
     }, TOAST_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [failedEntries, reportedEntries, t]);
+  }, [failedEntries, isDeferred, reportedEntries, t]);
 }

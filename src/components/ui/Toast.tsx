@@ -1,5 +1,9 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageComponentProps,
+} from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidths, radius, shadows, sizes, spacing, useTheme } from '../../styles';
@@ -23,6 +27,10 @@ function isToastTone(type: string | undefined): type is ToastTone {
 export function showToast({ tone, message }: { tone: ToastTone; message: string }): void {
   showMessage({ type: tone, message, duration: TOAST_TONES[tone].durationMs });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  hideMessage();
 }
 
 /** Render it once, after BottomSheetModalProvider, so that toasts cover screens and sheets. */

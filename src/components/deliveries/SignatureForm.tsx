@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { showErrorToast } from '../../components/form';
-import {
-  DeliveredItemList,
-  type DeliveredItemListProps,
-} from '../../components/ppeFile/DeliveredItemList';
-import { Button, Card, Screen, SignaturePad, Text } from '../../components/ui';
+import { showErrorToast } from '../form';
+import { DeliveredItemList, type DeliveredItemListProps } from '../ppeFile/DeliveredItemList';
+import { Button, Card, Screen, SignaturePad, Text } from '../ui';
 import { useClock } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../services/ServicesContext';
 import { selectTimeZone, useAppSelector } from '../../store';
 import { getFirstName } from '../../utils/getFirstName';
 import { joinDetails } from '../../utils/joinDetails';
+import { usePrivacyMode } from './usePrivacyMode';
 
 export interface CapturedSignature {
   fileName: string;
@@ -43,6 +41,7 @@ export function SignatureForm(props: SignatureFormProps) {
   const [hasSignature, setHasSignature] = useState(false);
   const [signedAt, setSignedAt] = useState(clock.getCurrentTimestamp);
   const [error, setError] = useState<string>();
+  usePrivacyMode();
 
   function handleSignatureChange(isSigned: boolean) {
     setHasSignature(isSigned);
