@@ -42,10 +42,21 @@ func (tx *Transaction) Record(entry Entry) {
 	tx.entries = append(tx.entries, entry)
 }
 
-// MarkReferenceDataChanged makes the snapshot feed resend the company, units, catalog and
+// MarkReferenceDataChanged makes the snapshot feed resend the company, units, catalog, kits and
 // acknowledgement. It takes effect only together with a recorded entry.
 func (tx *Transaction) MarkReferenceDataChanged() {
 	tx.isReferenceDataChanged = true
+}
+
+// MarkEmployeeChanged makes the snapshot feed resend the PPE file of an employee. The transaction
+// must also record an entry.
+func (tx *Transaction) MarkEmployeeChanged(employeeID string) error {
+	err := tx.DB.Exec("UPDATE employees SET change_sequence = ? WHERE company_id = ? AND id = ?",
+		tx.Sequence, tx.Company.ID, employeeID).Error
+	if err != nil {
+		return fmt.Errorf("update change sequence of employee %s: %w", employeeID, err)
+	}
+	return nil
 }
 
 // RunCompanyTransaction locks the audit head of the actor's company, runs callback, appends the

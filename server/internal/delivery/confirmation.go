@@ -129,6 +129,8 @@ func requireUnconfirmed(delivery model.Delivery, expectedRevision int) error {
 	switch {
 	case delivery.VoidedAt != nil:
 		return apperror.Unprocessable("delivery_voided")
+	case delivery.IsPriorRecord():
+		return apperror.Unprocessable("prior_record_not_confirmable")
 	case delivery.Revision != expectedRevision:
 		return apperror.Conflict("revision_changed")
 	case delivery.ConfirmState == apitypes.ConfirmStateConfirmed:
@@ -182,5 +184,5 @@ func storeAnswer(tx *auditlog.Transaction, delivery model.Delivery, action strin
 		Action: action, Entity: "delivery", EntityID: delivery.ID, Payload: payload,
 		Rows: []model.AuditRow{delivery.GetAuditRow()},
 	})
-	return markEmployeeChanged(tx, delivery.EmployeeID)
+	return tx.MarkEmployeeChanged(delivery.EmployeeID)
 }

@@ -138,6 +138,9 @@ func buildDelivery(tx *auditlog.Transaction, request createRequest, current deli
 		AcknowledgementVersion: *request.AcknowledgementVersion, RequestHash: request.requestHash,
 		Authorship: model.Authorship{ByUserID: tx.Actor.UserID, RecordedAt: tx.Now},
 	}
+	if delivery.IsPriorRecord() {
+		delivery.ConfirmState = apitypes.ConfirmStateNotRequired
+	}
 	if request.signatureHash == nil {
 		return delivery, nil
 	}

@@ -1,6 +1,7 @@
 package delivery
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 
@@ -34,7 +35,11 @@ type lineChanges struct {
 
 // newLineUpdates returns the changes of a write that only updates lines.
 func newLineUpdates(tx *auditlog.Transaction, lines ...model.DeliveryLine) (lineChanges, error) {
-	itemsByID, err := loadItems(tx, getItemIDs(lines))
+	items, err := database.FindCompanyRows[model.PpeItem](tx.DB, tx.Company.ID, getItemIDs(lines))
+	itemsByID := make(map[string]model.PpeItem, len(items))
+	for _, item := range items {
+		itemsByID[item.ID] = item
+	}
 	return lineChanges{updatedLines: lines, itemsByID: itemsByID}, err
 }
 
@@ -80,28 +85,35 @@ func getItemIDs(lines []model.DeliveryLine) []string {
 	return itemIDs
 }
 
-func loadItems(tx *auditlog.Transaction, itemIDs []string) (map[string]model.PpeItem, error) {
-	items, err := database.FindCompanyRows[model.PpeItem](tx.DB, tx.Company.ID, itemIDs)
-	itemsByID := make(map[string]model.PpeItem, len(items))
-	for _, item := range items {
-		itemsByID[item.ID] = item
-	}
-	return itemsByID, err
-}
+// loadItemsForJobTitle returns the items by id, each with the interval that the kit of jobTitle
+// sets for it in place of its own.
+func loadItemsForJobTitle(tx *auditlog.Transaction, itemIDs []string, jobTitle string) (map[string]model.PpeItem, error) {
+	var rows []struct {
+		model.PpeItem
 
-// markEmployeeChanged makes the snapshot feed resend the PPE file of an employee.
-func markEmployeeChanged(tx *auditlog.Transaction, employeeID string) error {
-	return updateEmployee(tx, &model.Employee{CompanyID: tx.Company.ID, ID: employeeID})
+		KitIntervalDays *int
+	}
+	err := tx.DB.Raw(`SELECT item.*, kit_item.replace_interval_days AS kit_interval_days
+		FROM ppe_items item
+		LEFT JOIN kit_job_titles title ON title.company_id = item.company_id AND title.title_key = ?
+		LEFT JOIN kit_items kit_item
+			ON kit_item.company_id = item.company_id AND kit_item.kit_id = title.kit_id AND kit_item.ppe_item_id = item.id
+		WHERE item.company_id = ? AND item.id IN ?`, model.NormalizeSearchText(jobTitle), tx.Company.ID, itemIDs).Scan(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("read items: %w", err)
+	}
+	itemsByID := make(map[string]model.PpeItem, len(rows))
+	for _, row := range rows {
+		row.ReplaceIntervalDays = cmp.Or(row.KitIntervalDays, row.ReplaceIntervalDays)
+		itemsByID[row.ID] = row.PpeItem
+	}
+	return itemsByID, nil
 }
 
 // storeLastSizes stores employee.LastSizes and marks the employee as changed.
 func storeLastSizes(tx *auditlog.Transaction, employee *model.Employee) error {
-	return updateEmployee(tx, employee, "last_sizes")
-}
-
-func updateEmployee(tx *auditlog.Transaction, employee *model.Employee, columns ...string) error {
 	employee.ChangeSequence = tx.Sequence
-	if err := tx.DB.Select("change_sequence", columns).Updates(employee).Error; err != nil {
+	if err := tx.DB.Select("change_sequence", "last_sizes").Updates(employee).Error; err != nil {
 		return fmt.Errorf("update employee %s: %w", employee.ID, err)
 	}
 	return nil

@@ -43,7 +43,8 @@ func buildLineChanges(
 	if err != nil {
 		return changes, err
 	}
-	if changes.itemsByID, err = loadItems(tx, append(itemIDs, getItemIDs(replacedLines)...)); err != nil {
+	itemIDs = append(itemIDs, getItemIDs(replacedLines)...)
+	if changes.itemsByID, err = loadItemsForJobTitle(tx, itemIDs, delivery.JobTitle); err != nil {
 		return changes, err
 	}
 	// A line that another phone closed meanwhile makes the signed replacement a plain delivery.
@@ -64,6 +65,9 @@ func buildLineChanges(
 		if input.ReplacedLine == nil {
 			continue
 		}
+		if delivery.IsPriorRecord() {
+			return changes, apperror.InvalidField(getLinePath(index, "replacedLine"), "prior_record_replacement")
+		}
 		if oldLine := findLine(replacedLines, input.ReplacedLine.LineID); oldLine == nil || oldLine.EmployeeID != employee.ID {
 			return changes, apperror.InvalidField(getLinePath(index, "replacedLine.lineId"), "line_not_found")
 		}
@@ -82,7 +86,7 @@ func buildLine(
 	if !isFound {
 		return model.DeliveryLine{}, apperror.InvalidField(getLinePath(index, "ppeItemId"), "ppe_item_not_found")
 	}
-	if item.ArchivedAt != nil && !delivery.DeliveredAt.Before(*item.ArchivedAt) {
+	if item.ArchivedAt != nil && !delivery.DeliveredAt.Before(*item.ArchivedAt) && !delivery.IsPriorRecord() {
 		return model.DeliveryLine{}, apperror.InvalidField(getLinePath(index, "ppeItemId"), "ppe_item_archived").
 			WithData(map[string]any{"ItemName": item.Name})
 	}

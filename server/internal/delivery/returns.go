@@ -70,7 +70,7 @@ func recordReturn(tx *auditlog.Transaction, input apitypes.ReturnInput, requestH
 		return ppeReturn, err
 	}
 	recordReturnEntry(tx, "create", ppeReturn, changes.getAuditRows())
-	return ppeReturn, markEmployeeChanged(tx, line.EmployeeID)
+	return ppeReturn, tx.MarkEmployeeChanged(line.EmployeeID)
 }
 
 func validateReturn(tx *auditlog.Transaction, line model.DeliveryLine, input apitypes.ReturnInput) error {

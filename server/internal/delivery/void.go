@@ -64,7 +64,7 @@ func (s *Service) VoidReturn(
 			return err
 		}
 		recordReturnEntry(tx, "void", ppeReturn, rows)
-		if err := markEmployeeChanged(tx, ppeReturn.EmployeeID); err != nil {
+		if err := tx.MarkEmployeeChanged(ppeReturn.EmployeeID); err != nil {
 			return err
 		}
 		names, err := database.LoadUserNames(tx.DB, actor, ppeReturn.GetUserIDs())

@@ -55,7 +55,7 @@ func (s *Service) CreateEmployee(
 func insertEmployee(tx *auditlog.Transaction, employee *model.Employee, input apitypes.EmployeeInput) error {
 	err := applyFields(tx, employee, apitypes.EmployeeUpdate{
 		Name: input.Name, RegistrationNo: input.RegistrationNo, JobTitle: input.JobTitle,
-		UnitID: input.UnitID, Phone: input.Phone, HireDate: &input.HireDate,
+		UnitID: input.UnitID, Phone: input.Phone, HireDate: &input.HireDate, BadgeCode: input.BadgeCode,
 	})
 	if err != nil {
 		return err

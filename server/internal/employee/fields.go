@@ -1,6 +1,7 @@
 package employee
 
 import (
+	"fmt"
 	"strings"
 
 	"github.com/nyaruka/phonenumbers"
@@ -34,6 +35,24 @@ func applyFields(tx *auditlog.Transaction, employee *model.Employee, input apity
 	employee.RegistrationKey = strings.ToLower(employee.RegistrationNo)
 	employee.SearchText = model.BuildSearchText(employee.Name, employee.RegistrationNo)
 	employee.ChangeSequence = tx.Sequence
+	return applyBadgeCode(tx, employee, model.TrimOptionalText(input.BadgeCode))
+}
+
+// applyBadgeCode checks uniqueness with a query, so that a duplicate key error always refers to the
+// registration number.
+func applyBadgeCode(tx *auditlog.Transaction, employee *model.Employee, badgeCode *string) error {
+	if badgeCode != nil && !model.AreValuesEqual(badgeCode, employee.BadgeCode) {
+		var employeeCount int64
+		err := tx.DB.Model(&model.Employee{}).Where("company_id = ? AND badge_code = ?", tx.Company.ID, *badgeCode).
+			Count(&employeeCount).Error
+		if err != nil {
+			return fmt.Errorf("count employees by badge code: %w", err)
+		}
+		if employeeCount > 0 {
+			return apperror.InvalidField("badgeCode", "duplicate_badge_code")
+		}
+	}
+	employee.BadgeCode = badgeCode
 	return nil
 }
 

@@ -13,7 +13,7 @@ import (
 	"gearproof/server/internal/onetimecode"
 )
 
-const listColumns = "company_id, id, unit_id, name, registration_no, job_title, phone, hire_date, status, user_id, created_at"
+const listColumns = "company_id, id, unit_id, name, registration_no, job_title, badge_code, phone, hire_date, status, user_id, created_at"
 
 // Service reads and writes employees.
 type Service struct {

@@ -44,7 +44,7 @@ func (s *Service) GetPpeFile(ctx context.Context, actor model.Actor, employeeID 
 	return files[0], nil
 }
 
-// LoadPpeFiles returns the PPE file of each employee in two queries. The caller checks permissions.
+// LoadPpeFiles returns the PPE file of each employee in three queries. The caller checks permissions.
 func LoadPpeFiles(db *gorm.DB, companyID string, employees []model.Employee) ([]apitypes.PpeFile, error) {
 	files := make([]apitypes.PpeFile, len(employees))
 	if len(employees) == 0 {
@@ -77,6 +77,18 @@ func LoadPpeFiles(db *gorm.DB, companyID string, employees []model.Employee) ([]
 	}
 	for _, line := range unconfirmedLines {
 		addUnconfirmedLine(filesByEmployeeID[line.Delivery.EmployeeID], line)
+	}
+
+	var scheduledChanges []model.StatusChange
+	err = db.Raw(`SELECT id, employee_id, to_status, effective_date FROM status_changes FORCE INDEX (status_changes_schedule)
+		WHERE company_id = ? AND state = 'scheduled' AND employee_id IN ?`, companyID, employeeIDs).Scan(&scheduledChanges).Error
+	if err != nil {
+		return nil, fmt.Errorf("read scheduled status changes: %w", err)
+	}
+	for _, change := range scheduledChanges {
+		filesByEmployeeID[change.EmployeeID].ScheduledStatusChange = &apitypes.ScheduledStatusChange{
+			ID: change.ID, To: change.ToStatus, EffectiveDate: change.EffectiveDate,
+		}
 	}
 	return files, nil
 }

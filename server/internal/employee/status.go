@@ -45,7 +45,7 @@ func (s *Service) CreateStatusChange(
 		}
 		result = change.ToAPI(model.UserNames{actor.UserID: actor.UserName})
 		if change.State == apitypes.StatusChangeStateScheduled {
-			return nil
+			return tx.MarkEmployeeChanged(employeeID)
 		}
 		if history.scheduled != nil {
 			result.CancelledChangeID = &history.scheduled.ID
@@ -124,8 +124,8 @@ func cancelStatusChange(tx *auditlog.Transaction, change *model.StatusChange, re
 		return err
 	}
 	// A cancelled change never reaches its effective date.
-	change.State, change.TimelineAt = apitypes.StatusChangeStateCancelled, change.RecordedAt
-	return updateStatusChange(tx, change, "cancel")
+	change.TimelineAt = change.RecordedAt
+	return storeCancellation(tx, change)
 }
 
 func voidAppliedChange(tx *auditlog.Transaction, change *model.StatusChange, reason string) error {

@@ -49,8 +49,7 @@ func applyScheduledChange(tx *auditlog.Transaction, change *model.StatusChange) 
 	applied.FromStatus, applied.State = history.employee.Status, apitypes.StatusChangeStateApplied
 	err = validateStatusChange(tx, history, applied)
 	if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-		change.State = apitypes.StatusChangeStateCancelled
-		return updateStatusChange(tx, change, "cancel")
+		return storeCancellation(tx, change)
 	}
 	if err != nil {
 		return err

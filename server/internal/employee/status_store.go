@@ -53,6 +53,14 @@ func updateStatusChange(tx *auditlog.Transaction, change *model.StatusChange, ac
 	return nil
 }
 
+func storeCancellation(tx *auditlog.Transaction, change *model.StatusChange) error {
+	change.State = apitypes.StatusChangeStateCancelled
+	if err := updateStatusChange(tx, change, "cancel"); err != nil {
+		return err
+	}
+	return tx.MarkEmployeeChanged(change.EmployeeID)
+}
+
 func recordStatusChange(tx *auditlog.Transaction, change *model.StatusChange, action string) {
 	tx.Record(auditlog.Entry{
 		Action: action, Entity: "status_change", EntityID: change.ID, Rows: []model.AuditRow{change.GetAuditRow()},

@@ -57,6 +57,7 @@ func describeChanges(before, after model.Employee) map[string]any {
 		"name":           before.Name != after.Name,
 		"registrationNo": before.RegistrationNo != after.RegistrationNo,
 		"jobTitle":       before.JobTitle != after.JobTitle,
+		"badgeCode":      !model.AreValuesEqual(before.BadgeCode, after.BadgeCode),
 		"phone":          !model.AreValuesEqual(before.Phone, after.Phone),
 	} {
 		if isChanged {

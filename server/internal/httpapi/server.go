@@ -18,6 +18,7 @@ import (
 	"gearproof/server/internal/delivery"
 	"gearproof/server/internal/employee"
 	"gearproof/server/internal/filestore"
+	"gearproof/server/internal/kit"
 	"gearproof/server/internal/model"
 	"gearproof/server/internal/notification"
 	"gearproof/server/internal/snapshot"
@@ -49,6 +50,7 @@ type handlers struct {
 	companies    company.Service
 	employees    employee.Service
 	catalog      catalog.Service
+	kits         kit.Service
 	deliveries   delivery.Service
 	alerts       alert.Service
 	inbox        notification.Service
@@ -64,6 +66,7 @@ func newHandlers(dependencies Dependencies) *handlers {
 		companies:    company.Service{DB: db, Clock: clock, CodeKey: dependencies.Account.Secret},
 		employees:    employee.Service{DB: db, Clock: clock, CodeKey: dependencies.Account.Secret},
 		catalog:      catalog.Service{DB: db, Clock: clock},
+		kits:         kit.Service{DB: db, Clock: clock},
 		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
 		alerts:       alert.Service{DB: db, Clock: clock},
 		inbox:        notification.Service{DB: db, Clock: clock},

@@ -12,7 +12,7 @@ type AuditHead struct {
 	Sequence  int64
 	// Hash is the hash of the entry at Sequence, and empty before the first entry.
 	Hash string
-	// ReferenceDataSequence is the last change to the company, units, catalog or acknowledgement.
+	// ReferenceDataSequence is the last change to the company, units, catalog, kits or acknowledgement.
 	ReferenceDataSequence int64
 }
 

@@ -41,6 +41,11 @@ func (d *Delivery) Confirm(channel apitypes.ConfirmChannel, confirmedAt time.Tim
 	d.ConfirmedAt, d.SignatureHash = &confirmedAt, signatureHash
 }
 
+// IsPriorRecord reports whether the PPE was handed out before it was tracked. Nobody confirms such a delivery.
+func (d *Delivery) IsPriorRecord() bool {
+	return d.ConfirmMethod == apitypes.ConfirmMethodPriorRecord
+}
+
 // IsConfirmedBy reports whether Confirm was called with channel and signatureHash.
 func (d *Delivery) IsConfirmedBy(channel apitypes.ConfirmChannel, signatureHash *string) bool {
 	return AreValuesEqual(d.ConfirmChannel, &channel) && AreValuesEqual(d.SignatureHash, signatureHash)

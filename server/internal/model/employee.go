@@ -19,6 +19,7 @@ type Employee struct {
 	// SearchText is the result of BuildSearchText.
 	SearchText  string
 	JobTitle    string
+	BadgeCode   *string
 	Phone       *string
 	HireDate    *civil.Date
 	Status      apitypes.EmployeeStatus
@@ -53,7 +54,7 @@ func (e *Employee) ToAPI() apitypes.Employee {
 	return apitypes.Employee{
 		ID: e.ID, CompanyID: e.CompanyID, UnitID: e.UnitID, Name: e.Name, RegistrationNo: e.RegistrationNo,
 		JobTitle: e.JobTitle, Phone: e.Phone, HireDate: e.HireDate, Status: e.Status, UserID: e.UserID,
-		CreatedAt: e.CreatedAt,
+		BadgeCode: e.BadgeCode, CreatedAt: e.CreatedAt,
 	}
 }
 

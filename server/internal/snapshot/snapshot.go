@@ -15,6 +15,7 @@ import (
 	"gearproof/server/internal/catalog"
 	"gearproof/server/internal/database"
 	"gearproof/server/internal/employee"
+	"gearproof/server/internal/kit"
 	"gearproof/server/internal/model"
 )
 
@@ -149,8 +150,9 @@ func loadReferenceData(db *gorm.DB, actor model.Actor) (*apitypes.SnapshotRefere
 	}
 	var units []model.Unit
 	var acknowledgement model.Acknowledgement
-	items, err := catalog.LoadAllItems(db, company.ID)
-	err = errors.Join(err,
+	items, itemsError := catalog.LoadAllItems(db, company.ID)
+	kits, kitsError := kit.LoadAllKits(db, company.ID)
+	err := errors.Join(itemsError, kitsError,
 		db.Where("company_id = ?", company.ID).Order("name").Find(&units).Error,
 		db.Where("company_id = ? AND version = ?", company.ID, company.AcknowledgementVersion).Take(&acknowledgement).Error,
 	)
@@ -158,6 +160,7 @@ func loadReferenceData(db *gorm.DB, actor model.Actor) (*apitypes.SnapshotRefere
 		return nil, fmt.Errorf("read reference data: %w", err)
 	}
 	return &apitypes.SnapshotReferenceData{
-		Company: company.ToAPI(units, actor.Role, actor.EmployeeID), PpeItems: items, Acknowledgement: acknowledgement.ToAPI(),
+		Company: company.ToAPI(units, actor.Role, actor.EmployeeID), PpeItems: items, Kits: kits,
+		Acknowledgement: acknowledgement.ToAPI(),
 	}, nil
 }
