@@ -2,7 +2,6 @@ export { createAppStore, type AppStore } from './createAppStore';
 export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
 export type { AppDispatch, AppThunk, RootState } from './types';
 
-export { shareServerFile, type ServerFile } from './api/shareServerFile';
 export { getNotificationText } from './push/getNotificationText';
 export { changeNotificationPermission, runBackgroundSync } from './push/notificationThunks';
 export { acceptInvitation, register, signIn, signOut } from './session/authThunks';
