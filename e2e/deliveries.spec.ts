@@ -233,7 +233,7 @@ test('replaces the due line of the same item by default', async ({ page, plant }
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-35, ['nitrileGloves']);
   await signInToPpeFile(page, plant, EMPLOYEE_NAME);
-  await startDelivery(page, ['Nitrile gloves']);
+  await getButton(page, 'Deliver').tap();
 
   await expect(page.getByRole('checkbox', { name: /^Replaces the one from/ })).toBeChecked();
   await signDelivery(page);

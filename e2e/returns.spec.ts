@@ -132,7 +132,10 @@ test('keeps the Replace sheet’s input after going back from the signature', as
   await expect(page.getByRole('radio', { name: 'Damaged' })).toBeChecked();
 });
 
-test('replaces from an alert in three taps plus the signature', async ({ page, plant }) => {
+test('replaces from an alert in three taps and a hold, plus the signature', async ({
+  page,
+  plant,
+}) => {
   const file = await plant.addEmployee(EMPLOYEE_NAME);
   await file.deliverItems(-35, ['nitrileGloves']);
   await signInToUnit(page, plant.technician);

@@ -64,6 +64,18 @@ export class PpeFileBuilder {
     return delivery;
   }
 
+  /** Enters an item that the employee received before the company kept records here. */
+  addPriorRecord(dayOffset: number, itemKey: ItemKey): Promise<Delivery> {
+    const input: DeliveryInput = {
+      id: randomUUID(),
+      employeeId: this.employee.id,
+      deliveredAt: getShiftTimestamp(dayOffset, 0),
+      confirmMethod: 'prior_record',
+      lines: [this.createLineInput(itemKey, 'expired')],
+    };
+    return this.companyApi.post('/deliveries', input);
+  }
+
   /** Returns `quantity` of the item's line in use, by default all of it. */
   returnItem(
     dayOffset: number,

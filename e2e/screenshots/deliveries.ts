@@ -40,7 +40,8 @@ for (const [suffix, options] of Object.entries(VARIANTS)) {
       await page.reload();
       await openPpeFile(page, 'João Pereira');
       await getButton(page, /^(Deliver|Entregar)$/).tap();
-      await pickItems(page, ['Nitrile gloves', 'Safety boots', 'Ear plugs']);
+      await getButton(page, /^(Add item|Adicionar item)$/).tap();
+      await pickItems(page, ['Ear muffs']);
       await saveScreenshot(`deliveries-form${suffix}`);
 
       await continueButton.tap();
@@ -50,8 +51,9 @@ for (const [suffix, options] of Object.entries(VARIANTS)) {
   });
 }
 
-test('sheets and errors of the form', async ({ page, saveScreenshot }) => {
-  await openSeededFile(page, 'João Pereira');
+test('sheets and errors of the form', async ({ page, plant, saveScreenshot }) => {
+  await plant.addEmployee('João Pereira');
+  await signInToPpeFile(page, plant, 'João Pereira');
   await getButton(page, 'Deliver').tap();
   await page.getByRole('checkbox', { name: 'Cut gloves' }).tap();
   await saveScreenshot('deliveries-catalog-picker');

@@ -44,6 +44,14 @@ export async function pickDate(page: Page, date: string): Promise<void> {
   await input.press('Enter');
 }
 
+/** Opens "Already has it" for the form's line of `itemName` and sets the date, without saving. */
+export async function enterPriorRecord(page: Page, itemName: string, date: string): Promise<void> {
+  await getButton(page, new RegExp(`^${itemName}`)).tap();
+  await getButton(page, 'Already has it').tap();
+  await getButton(page, /^Received on/).tap();
+  await pickDate(page, date);
+}
+
 /**
  * Draws a row of loops on the signature pad. It uses the mouse, because Chromium treats a fast
  * touch stroke as a fling and suppresses the next tap.

@@ -52,6 +52,11 @@ export function createDraftLine(
   };
 }
 
+/** Returns `line` for another item. Its id, quantity and closing stay; the item's details reset. */
+export function switchLineItem(line: DraftLine, item: PpeItem, file: PpeFile): DraftLine {
+  return { ...createDraftLine(item, file, line.closing), id: line.id, quantity: line.quantity };
+}
+
 /** A line cannot be replaced on a date before its own delivery. */
 export function isReplaceableOn(line: LineInUse, date: CalendarDate, timeZone: string): boolean {
   return getCalendarDate(line.deliveredAt, timeZone) <= date;

@@ -84,6 +84,7 @@ function buildDeliveryLines(
 function buildDelivery(entry: QueueEntry & DeliveryOperation, context: HistoryContext): Delivery {
   const { input } = entry;
   const isSigned = entry.signatureFileName !== null;
+  const unsignedState = input.confirmMethod === 'prior_record' ? 'not_required' : 'pending';
   return {
     id: entry.id,
     companyId: entry.companyId,
@@ -98,7 +99,7 @@ function buildDelivery(entry: QueueEntry & DeliveryOperation, context: HistoryCo
     lng: input.lng ?? null,
     locationNote: null,
     confirmMethod: input.confirmMethod,
-    confirmState: isSigned ? 'confirmed' : 'pending',
+    confirmState: isSigned ? 'confirmed' : unsignedState,
     confirmChannel: isSigned ? 'signature' : null,
     confirmedAt: isSigned ? (input.signedAt ?? entry.recordedAt) : null,
     signatureFileUrl: null,

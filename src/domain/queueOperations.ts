@@ -1,3 +1,4 @@
+import { createKitIndex, findKit, getReplaceIntervalDays } from './kits';
 import { calculateDueDate, deductLineQuantity } from './lines';
 import type {
   DeliveryOperation,
@@ -22,8 +23,9 @@ export function createDeliveryOperation(
   input: DeliveryInput,
   signatureFileName: string | null,
   file: PpeFile,
-  { company, ppeItems, acknowledgement }: SnapshotReferenceData,
+  { company, ppeItems, acknowledgement, kits }: SnapshotReferenceData,
 ): DeliveryOperation {
+  const kit = findKit(createKitIndex(kits), file.employee.jobTitle);
   const resolvedLines = input.lines.map(line => {
     const item = ppeItems.find(({ id }) => id === line.ppeItemId);
     if (item === undefined) {
@@ -47,7 +49,7 @@ export function createDeliveryOperation(
       dueReplaceDate: calculateDueDate({
         deliveredAt: input.deliveredAt,
         timeZone: company.timeZone,
-        replaceIntervalDays: item.replaceIntervalDays,
+        replaceIntervalDays: getReplaceIntervalDays(item, kit),
         productExpiry: line.productExpiry,
       }),
     };

@@ -48,7 +48,10 @@ export function createAppStore(services: AppServices) {
     handleRehydration = () => resolve(store.dispatch(restoreSession()));
   });
   const persistor = persistStore(store, null, handleRehydration);
-  store.subscribe(() => context.session?.notifier.updateReminders());
+  store.subscribe(() => {
+    context.session?.notifier.updateReminders();
+    context.session?.notifier.displayDeferredNotifications();
+  });
   const unsubscribeFromPresses = services.pushGateway.onNotificationPress(data =>
     store.dispatch(handleSystemNotificationPress(data)),
   );

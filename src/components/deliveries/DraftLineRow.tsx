@@ -9,10 +9,16 @@ import {
   MIN_QUANTITY,
   type DraftLine,
 } from '../../domain/deliveryDraft';
+import { getReplaceIntervalDays } from '../../domain/kits';
 import { calculateDueDate } from '../../domain/lines';
 import type { CalendarDate } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectDueContext, selectPpeItemsById, useAppSelector } from '../../store';
+import {
+  selectDueContext,
+  selectEmployeeKit,
+  selectPpeItemsById,
+  useAppSelector,
+} from '../../store';
 import { spacing } from '../../styles';
 import { joinDetails } from '../../utils/joinDetails';
 import { CategoryTile } from '../ppe/CategoryTile';
@@ -20,6 +26,7 @@ import { FieldError, ListRow, Stepper, Text } from '../ui';
 import { StatusNote } from './StatusNote';
 
 export interface DraftLineRowProps {
+  employeeId: string;
   line: DraftLine;
   /** The date of the delivery. */
   date: CalendarDate;
@@ -29,22 +36,25 @@ export interface DraftLineRowProps {
     closing?: { quantity?: { message?: string } };
   };
   onQuantityChange: (quantity: number) => void;
+  /** Makes the stepper remove the line below the minimum quantity. */
+  onRemove?: () => void;
   onPress: () => void;
   /** A control under the row. */
   children?: ReactNode;
 }
 
 export function DraftLineRow(props: DraftLineRowProps) {
-  const { line, date, errors, onQuantityChange, onPress, children } = props;
+  const { employeeId, line, date, errors, onQuantityChange, onRemove, onPress, children } = props;
   const { t } = useTranslation('deliveries');
   const { formatShortDate } = useFormatters();
   const { today, timeZone } = useAppSelector(selectDueContext);
   const item = useAppSelector(selectPpeItemsById).get(line.ppeItemId);
+  const kit = useAppSelector(state => selectEmployeeKit(state, employeeId));
 
   const dueDate = calculateDueDate({
     deliveredAt: getTimestampForDate(date, timeZone, Date.now()),
     timeZone,
-    replaceIntervalDays: item?.replaceIntervalDays ?? null,
+    replaceIntervalDays: item ? getReplaceIntervalDays(item, kit) : null,
     productExpiry: line.productExpiry,
   });
   const needsSize = line.size === null && item !== undefined && item.sizes.length > 0;
@@ -97,6 +107,12 @@ export function DraftLineRow(props: DraftLineRowProps) {
           min={MIN_QUANTITY}
           max={MAX_QUANTITY}
           invalid={errors?.quantity !== undefined}
+          removeAction={
+            onRemove && {
+              label: t('suggestion.remove', { item: line.itemName }),
+              onPress: onRemove,
+            }
+          }
           onChange={onQuantityChange}
         />
       }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_CERTIFICATE_LENGTH, MAX_LOT_LENGTH, type DraftLine } from '../../domain/deliveryDraft';
 import type { CalendarDate } from '../../domain/types';
-import { selectPpeItemsById, useAppSelector } from '../../store';
 import { Button, ChipGroup, DateField, Sheet, TextField } from '../ui';
+import { useSizeOptions } from './useSizeOptions';
 
 interface DraftLineSheetProps {
   line: DraftLine;
@@ -14,6 +14,8 @@ interface DraftLineSheetProps {
   onChange: (changes: Partial<DraftLine>) => void;
   onRemove?: () => void;
   onClose: () => void;
+  /** Controls above the size. */
+  leadingFields?: ReactNode;
   /** Further fields of the same line. */
   children?: ReactNode;
 }
@@ -25,13 +27,11 @@ export function DraftLineSheet({
   onChange,
   onRemove,
   onClose,
+  leadingFields,
   children,
 }: DraftLineSheetProps) {
   const { t } = useTranslation(['deliveries', 'common']);
-  const itemSizes = useAppSelector(selectPpeItemsById).get(line.ppeItemId)?.sizes ?? [];
-  // The employee's last size may have left the catalog since.
-  const sizes =
-    line.size === null || itemSizes.includes(line.size) ? itemSizes : [...itemSizes, line.size];
+  const sizeOptions = useSizeOptions(line);
 
   return (
     <Sheet
@@ -52,10 +52,11 @@ export function DraftLineSheet({
         </>
       }
     >
-      {sizes.length > 0 && (
+      {leadingFields}
+      {sizeOptions.length > 0 && (
         <ChipGroup
           label={t('details.size')}
-          options={sizes.map(size => ({ value: size, label: size }))}
+          options={sizeOptions}
           value={line.size}
           onChange={size => onChange({ size })}
         />

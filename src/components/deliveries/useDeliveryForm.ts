@@ -35,13 +35,19 @@ export interface SignatureRequest {
   destination: 'ppeFile' | 'previousScreen';
 }
 
+const SUBMIT_LABEL_KEYS = {
+  onsite: 'continueToSignature',
+  online: 'saveRequest',
+  prior_record: 'priorRecord.save',
+} as const;
+
 interface DeliveryFormOptions {
   employeeId: string;
   initialLines: DraftLine[];
   /** Set when the form edits an existing record. */
   draft?: DeliveryDraft;
   destination: SignatureRequest['destination'];
-  /** Called after an online request is saved. A signed delivery is saved by the Signature screen. */
+  /** Called after an unsigned record is saved. A signed delivery is saved by the Signature screen. */
   onRequestSaved: (deliveryId: string) => void;
 }
 
@@ -56,7 +62,8 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
   const timeZone = useAppSelector(selectTimeZone);
   const itemsById = useAppSelector(selectPpeItemsById);
   const acknowledgement = useAppSelector(selectAcknowledgement);
-  const { location, waitForCoordinates } = useDeliveryLocation();
+  const isPriorRecord = draft?.confirmMethod === 'prior_record';
+  const { location, waitForCoordinates } = useDeliveryLocation(isPriorRecord ? null : 'pending');
   // A delivery that is queued under the id of a failed entry replaces that entry.
   const [deliveryId] = useState(() =>
     draft?.source.kind === 'queueEntry' ? draft.source.entryId : createUuid(),
@@ -84,7 +91,7 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
     );
   }
 
-  async function saveOnlineRequest(input: DeliveryInput) {
+  async function saveUnsignedRecord(input: DeliveryInput) {
     let savedId = input.id;
     try {
       if (draft?.serverAction) {
@@ -97,7 +104,8 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
       return;
     }
     isSaved.current = true;
-    showToast({ tone: 'success', message: draft?.serverAction?.savedMessage ?? t('requestSaved') });
+    const queuedMessage = t(isPriorRecord ? 'priorRecord.saved' : 'requestSaved');
+    showToast({ tone: 'success', message: draft?.serverAction?.savedMessage ?? queuedMessage });
     onRequestSaved(savedId);
   }
 
@@ -129,8 +137,8 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
       acknowledgementVersion: acknowledgement.version,
       lines: values.lines.map(createLineInput),
     };
-    if (values.confirmMethod === 'online') {
-      await saveOnlineRequest(input);
+    if (values.confirmMethod !== 'onsite') {
+      await saveUnsignedRecord(input);
     } else {
       navigation.navigate('Signature', { input, acknowledgement, location, destination });
     }
@@ -146,9 +154,7 @@ export function useDeliveryForm(options: DeliveryFormOptions) {
     setLines,
     updateLine,
     submitButtonProps: {
-      label:
-        draft?.serverAction?.label ??
-        t(confirmMethod === 'onsite' ? 'continueToSignature' : 'saveRequest'),
+      label: draft?.serverAction?.label ?? t(SUBMIT_LABEL_KEYS[confirmMethod]),
       onPress: () => submitDelivery(),
     },
   };

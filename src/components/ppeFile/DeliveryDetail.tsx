@@ -26,10 +26,13 @@ interface DeliveryDetailProps extends Pick<HistoryEntry, 'unsentState' | 'signat
 /** The complete record of a delivery, as the children of a scrollable Screen. */
 export function DeliveryDetail(props: DeliveryDetailProps) {
   const { delivery, employee, timeZone, unsentState } = props;
-  const { t } = useTranslation(['ppeFile', 'common', 'confirmation']);
-  const { formatTimestamp } = useFormatters();
+  const { t } = useTranslation(['ppeFile', 'common', 'confirmation', 'deliveries']);
+  const { formatTimestamp, formatTimestampDate } = useFormatters();
   const { lines, lat, lng, voiding } = delivery;
   const isEffective = voiding === null && unsentState?.status !== 'failed';
+  const isPriorRecord = delivery.confirmMethod === 'prior_record';
+  // Nobody knows the time of day of a prior record.
+  const formatDeliveredAt = isPriorRecord ? formatTimestampDate : formatTimestamp;
   const location =
     lat === null || lng === null
       ? t('locationNotCaptured')
@@ -41,7 +44,7 @@ export function DeliveryDetail(props: DeliveryDetailProps) {
         <View style={styles.summaryTexts}>
           <Text variant="subtitle">{employee.name}</Text>
           <Text variant="secondary" color="textSecondary">
-            {formatTimestamp(delivery.deliveredAt, timeZone)}
+            {formatDeliveredAt(delivery.deliveredAt, timeZone)}
           </Text>
         </View>
         <RecordBadge delivery={delivery} unsentState={unsentState} />
@@ -52,6 +55,9 @@ export function DeliveryDetail(props: DeliveryDetailProps) {
         disputedAt={delivery.disputedAt}
         timeZone={timeZone}
       />
+      {isPriorRecord && (
+        <Banner tone="neutral" icon="history" message={t('deliveries:priorRecord.description')} />
+      )}
       {delivery.isBeforeTermination && (
         <Banner
           tone="neutral"
@@ -71,8 +77,12 @@ export function DeliveryDetail(props: DeliveryDetailProps) {
         ))}
       </CardGroup>
 
-      <SectionHeader title={t('delivery.confirmation')} />
-      <ConfirmationCard {...props} />
+      {!isPriorRecord && (
+        <>
+          <SectionHeader title={t('delivery.confirmation')} />
+          <ConfirmationCard {...props} />
+        </>
+      )}
       <PreviousRevisions revisions={delivery.previousRevisions} timeZone={timeZone} />
 
       <SectionHeader title={t('delivery.record')} />
@@ -85,7 +95,7 @@ export function DeliveryDetail(props: DeliveryDetailProps) {
           label={t('field.recordedAt')}
           value={formatTimestamp(delivery.recordedAt, timeZone)}
         />
-        <DetailRow label={t('field.location')} value={location} />
+        {!isPriorRecord && <DetailRow label={t('field.location')} value={location} />}
       </CardGroup>
     </>
   );

@@ -28,6 +28,8 @@ export function RecordBadge({ delivery, ppeReturn, unsentState }: RecordBadgePro
       ) : (
         <Badge tone="success" icon="draw" label={t('mark.signed')} />
       );
+    case 'not_required':
+      return <Badge icon="history" label={t('domain:confirmState.not_required')} />;
     case undefined:
       return null;
   }

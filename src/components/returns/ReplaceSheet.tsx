@@ -109,6 +109,7 @@ export function ReplaceSheet({
                   </View>
                   <CardGroup>
                     <DraftLineRow
+                      employeeId={employee.id}
                       line={line}
                       date={date}
                       errors={lineErrors?.[index]}

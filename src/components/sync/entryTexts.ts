@@ -10,7 +10,10 @@ export function getDisplayedKind(entry: QueueEntry) {
 }
 
 export function getEntryTitle(t: TFunction<'sync'>, entry: QueueEntry): string {
-  return t(`entry.${getDisplayedKind(entry)}`, { name: entry.employeeName });
+  const isPriorRecord = entry.kind === 'delivery' && entry.input.confirmMethod === 'prior_record';
+  return t(`entry.${isPriorRecord ? 'priorRecord' : getDisplayedKind(entry)}`, {
+    name: entry.employeeName,
+  });
 }
 
 function formatItems(t: TFunction<'sync'>, items: { itemName: string }[]): string | undefined {

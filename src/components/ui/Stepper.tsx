@@ -29,6 +29,8 @@ export interface StepperProps extends Pick<TextInputProps, 'ref' | 'testID'> {
   max: number;
   /** Marks the border. The caller renders the message with FieldError, where it has the width. */
   invalid?: boolean;
+  /** Replaces the decrease button while `value` is `min`. */
+  removeAction?: { label: string; onPress: () => void };
 }
 
 export function Stepper({
@@ -38,6 +40,7 @@ export function Stepper({
   min,
   max,
   invalid,
+  removeAction,
   ...inputProps
 }: StepperProps) {
   const { t } = useTranslation();
@@ -62,7 +65,17 @@ export function Stepper({
 
   return (
     <View style={[styles.stepper, invalid && fieldStyles.invalid]}>
-      {renderButton(-1)}
+      {removeAction && value === min ? (
+        <Touchable
+          aria-label={removeAction.label}
+          onPress={removeAction.onPress}
+          style={styles.button}
+        >
+          <Icon name="trash-can-outline" color="textSecondary" />
+        </Touchable>
+      ) : (
+        renderButton(-1)
+      )}
       <TextInput
         {...inputProps}
         aria-label={label}

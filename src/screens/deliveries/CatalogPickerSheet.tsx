@@ -12,7 +12,8 @@ import { selectCatalog, useAppSelector } from '../../store';
 import { joinDetails } from '../../utils/joinDetails';
 
 interface CatalogPickerSheetProps {
-  file: PpeFile;
+  /** Omitted when the items are for several employees. */
+  file?: PpeFile;
   /** The items that the delivery already has. They are listed as checked and disabled. */
   addedItemIds: string[];
   onAdd: (items: PpeItem[]) => void;
@@ -39,7 +40,7 @@ export function CatalogPickerSheet({
   function describeItem({ id, category, certificateNo }: PpeItem) {
     return joinDetails(
       certificateNo ? t('line.certificate', { certificateNo }) : t(`domain:category.${category}`),
-      file.linesInUse.some(line => line.ppeItemId === id) && t('picker.inUse'),
+      file?.linesInUse.some(line => line.ppeItemId === id) && t('picker.inUse'),
     );
   }
 

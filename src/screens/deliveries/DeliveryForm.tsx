@@ -3,12 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmMethodField } from '../../components/deliveries/ConfirmMethodField';
-import { DraftLineSheet } from '../../components/deliveries/DraftLineSheet';
 import type { DeliveryDraft } from '../../components/deliveries/draftSource';
 import { EmployeeStatusBanner } from '../../components/deliveries/EmployeeStatusBanner';
 import { useDeliveryForm } from '../../components/deliveries/useDeliveryForm';
 import { EmployeeStatusBadge } from '../../components/employees/EmployeeStatusBadge';
-import { ClosingFields } from '../../components/returns/ClosingFields';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Avatar,
@@ -20,8 +18,14 @@ import {
   ListRow,
   Screen,
   SectionHeader,
+  Text,
 } from '../../components/ui';
-import { isReplaceableOn, suggestDraftLine } from '../../domain/deliveryDraft';
+import {
+  createDraftLine,
+  isReplaceableOn,
+  suggestDraftLine,
+  type DraftLine,
+} from '../../domain/deliveryDraft';
 import type { CalendarDate, PpeFile, PpeItem } from '../../domain/types';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { selectDueContext, selectIsOffline, useAppSelector } from '../../store';
@@ -29,14 +33,17 @@ import { joinDetails } from '../../utils/joinDetails';
 import { CatalogPickerSheet } from './CatalogPickerSheet';
 import { DeliveryDateCard } from './DeliveryDateCard';
 import { DeliveryFormLine } from './DeliveryFormLine';
+import { DeliveryFormLineSheet } from './DeliveryFormLineSheet';
+import { PriorRecordSheet } from './PriorRecordSheet';
+import { useSuggestedLines } from './useSuggestedLines';
 
 interface DeliveryFormProps {
   file: PpeFile;
   /** Set when the form edits an existing record. */
   draft?: DeliveryDraft;
   header: ReactNode;
-  /** Called after an online request is saved. */
-  onSaved: (deliveryId: string) => void;
+  /** Called after an unsigned save. `pendingDeliveryId` is undefined for a prior record. */
+  onSaved: (pendingDeliveryId?: string) => void;
 }
 
 export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps) {
@@ -47,27 +54,48 @@ export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps
   const dueContext = useAppSelector(selectDueContext);
   const serverAction = draft?.serverAction;
   const offlineMessage = useAppSelector(selectIsOffline) ? serverAction?.offlineMessage : undefined;
+  const isPriorRecord = draft?.confirmMethod === 'prior_record';
+  const { suggestedLines, isSuggested, getSourceLabel } = useSuggestedLines(file, !draft);
   const { form, lines, lineErrors, date, location, setLines, updateLine, submitButtonProps } =
     useDeliveryForm({
       employeeId: employee.id,
-      initialLines: draft?.lines ?? [],
+      initialLines: draft?.lines ?? suggestedLines,
       draft,
       destination: 'ppeFile',
-      onRequestSaved: deliveryId => {
-        allowRemoval();
-        onSaved(deliveryId);
-      },
+      onRequestSaved: deliveryId => finishForm(isPriorRecord ? undefined : deliveryId),
     });
-  const hasChanges = draft ? form.formState.isDirty : lines.length > 0;
+  const { isDirty } = form.formState;
+  const hasChanges = isDirty && (draft !== undefined || lines.length > 0);
   // While the form is covered, only a saved signature removes it.
   const { allowRemoval, discardSheetProps } = useDiscardConfirmation(isFocused && hasChanges);
   const [isPickerOpen, setIsPickerOpen] = useState(lines.length === 0 && !isBlocked);
-  const [editedLineId, setEditedLineId] = useState<string | null>(null);
-  const editedLine = lines.find(line => line.id === editedLineId);
+  const [lineSheet, setLineSheet] = useState<{ kind: 'details' | 'priorRecord'; lineId: string }>();
+  const [lastPriorRecordDate, setLastPriorRecordDate] = useState<CalendarDate | null>(null);
+  const sheetLine = lines.find(line => line.id === lineSheet?.lineId);
+  const omitLine = ({ id }: DraftLine) => lines.filter(line => line.id !== id);
+
+  function finishForm(pendingDeliveryId?: string) {
+    allowRemoval();
+    onSaved(pendingDeliveryId);
+  }
+
+  function finishPriorRecord(line: DraftLine, receivedDate: CalendarDate) {
+    const otherLines = omitLine(line);
+    setLastPriorRecordDate(receivedDate);
+    // The record is saved, so its removal alone must not make the form dirty.
+    form.reset({ ...form.getValues(), lines: otherLines }, { keepDefaultValues: isDirty });
+    if (otherLines.length === 0) {
+      finishForm();
+    }
+  }
 
   function addItems(items: PpeItem[]) {
+    const createLine = (item: PpeItem) =>
+      isPriorRecord
+        ? createDraftLine(item, file, null)
+        : suggestDraftLine(item, file, date, dueContext);
     setIsPickerOpen(false);
-    setLines([...lines, ...items.map(item => suggestDraftLine(item, file, date, dueContext))]);
+    setLines([...lines, ...items.map(createLine)]);
   }
 
   function changeDate(nextDate: CalendarDate) {
@@ -103,7 +131,7 @@ export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps
       </CardGroup>
       <EmployeeStatusBanner status={employee.status} />
       {draft?.notice && <Banner tone="warning" icon="message-alert-outline" {...draft.notice} />}
-      <SectionHeader title={t('items')} />
+      <SectionHeader title={t('items')} detail={getSourceLabel(lines)} />
       <CardGroup>
         {lines.map((line, index) => (
           <DeliveryFormLine
@@ -112,8 +140,11 @@ export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps
             line={line}
             date={date}
             errors={lineErrors?.[index]}
+            isSuggested={isSuggested(line)}
+            canReplace={!isPriorRecord}
             onChange={changes => updateLine(line.id, changes)}
-            onPress={() => setEditedLineId(line.id)}
+            onRemove={() => setLines(omitLine(line))}
+            onPress={() => setLineSheet({ kind: 'details', lineId: line.id })}
           />
         ))}
         <Button
@@ -126,12 +157,17 @@ export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps
         />
       </CardGroup>
       <FieldError message={lineErrors?.message} />
+      {lines.some(line => isSuggested(line) && !line.closing) && (
+        <Text variant="caption" color="textSecondary">
+          {t('suggestion.hint')}
+        </Text>
+      )}
       <DeliveryDateCard
         date={date}
-        location={serverAction ? undefined : location}
+        location={serverAction || isPriorRecord ? undefined : location}
         onChange={changeDate}
       />
-      {!serverAction && !draft?.isSignatureRequired && (
+      {!serverAction && !isPriorRecord && !draft?.isSignatureRequired && (
         <ConfirmMethodField control={form.control} />
       )}
 
@@ -143,24 +179,28 @@ export function DeliveryForm({ file, draft, header, onSaved }: DeliveryFormProps
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      {editedLine && (
-        <DraftLineSheet
-          line={editedLine}
+      {sheetLine && lineSheet?.kind === 'details' && (
+        <DeliveryFormLineSheet
+          file={file}
+          line={sheetLine}
           date={date}
-          onChange={changes => updateLine(editedLine.id, changes)}
-          onRemove={() => setLines(lines.filter(line => line.id !== editedLine.id))}
-          onClose={() => setEditedLineId(null)}
-        >
-          {editedLine.closing && (
-            <ClosingFields
-              kind="replacement"
-              closing={editedLine.closing}
-              isOneOfSeveral={false}
-              quantityError={lineErrors?.[lines.indexOf(editedLine)]?.closing?.quantity?.message}
-              onChange={closing => updateLine(editedLine.id, { closing })}
-            />
-          )}
-        </DraftLineSheet>
+          closingQuantityError={lineErrors?.[lines.indexOf(sheetLine)]?.closing?.quantity?.message}
+          onChange={changes => updateLine(sheetLine.id, changes)}
+          onPriorRecordPress={
+            draft ? undefined : () => setLineSheet({ ...lineSheet, kind: 'priorRecord' })
+          }
+          onRemove={() => setLines(omitLine(sheetLine))}
+          onClose={() => setLineSheet(undefined)}
+        />
+      )}
+      {sheetLine && lineSheet?.kind === 'priorRecord' && (
+        <PriorRecordSheet
+          employeeId={employee.id}
+          line={sheetLine}
+          initialDate={lastPriorRecordDate}
+          onSaved={receivedDate => finishPriorRecord(sheetLine, receivedDate)}
+          onClose={() => setLineSheet(undefined)}
+        />
       )}
       <ConfirmationSheet {...discardSheetProps} />
     </Screen>

@@ -20,14 +20,14 @@ export function DeliveryFormScreen({ navigation, route }: StaffScreenProps<'Deli
   const header = <ScreenHeader title={t('title')} backVariant="close" onBack={navigation.goBack} />;
 
   if (file && hasItems && !company?.archived) {
-    const onSaved = (deliveryId: string) => {
+    const onSaved = (pendingDeliveryId?: string) => {
       if (draftSource?.kind === 'revision') {
         navigation.goBack();
       } else {
         finishDeliveryFlow(
           navigation,
           employeeId,
-          shouldOfferLink(employeeId) ? deliveryId : undefined,
+          shouldOfferLink(employeeId) ? pendingDeliveryId : undefined,
         );
       }
     };

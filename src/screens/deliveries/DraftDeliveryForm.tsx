@@ -10,7 +10,7 @@ import { useDeliveryDraft } from './useDeliveryDraft';
 interface DraftDeliveryFormProps {
   file: PpeFile;
   source: DraftSource;
-  onSaved: (deliveryId: string) => void;
+  onSaved: (pendingDeliveryId?: string) => void;
 }
 
 /** The delivery form, prefilled from `source`. */

@@ -9,7 +9,7 @@ import { selectQueueEntry, useAppSelector } from '../../store';
 
 /** Returns the draft of a failed delivery, whose effects `file` does not include. */
 export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftState {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'deliveries']);
   const { t: translatePpeFile } = useTranslation('ppeFile');
   const entry = useAppSelector(state =>
     source.kind === 'queueEntry' ? selectQueueEntry(state, source.entryId) : undefined,
@@ -25,7 +25,11 @@ export function useQueueEntryDraft(file: PpeFile, source: DraftSource): DraftSta
   return {
     draft: {
       source,
-      title: t('edit.deliveryTitle'),
+      title: t(
+        entry.input.confirmMethod === 'prior_record'
+          ? 'deliveries:priorRecord.label'
+          : 'edit.deliveryTitle',
+      ),
       notice: {
         title: t('edit.notSent'),
         message: getFailureMessage(translatePpeFile, entry.state.failure),

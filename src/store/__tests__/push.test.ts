@@ -1,6 +1,13 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { createAppStore, languageSelected, runBackgroundSync, signOut } from '..';
+import {
+  createAppStore,
+  languageSelected,
+  privacyModeEntered,
+  privacyModeExited,
+  runBackgroundSync,
+  signOut,
+} from '..';
 import { buildLine, buildPpeFile, NOW } from '../../domain/__tests__/builders';
 import { addCalendarDays } from '../../domain/dates';
 import type { Notification } from '../../domain/types';
@@ -97,6 +104,18 @@ describe('live updates', () => {
 });
 
 describe('system notifications', () => {
+  it('are deferred while an employee holds the phone', async () => {
+    harness.store.dispatch(privacyModeEntered());
+    addNotification('deferred');
+    await emitInboxChange();
+    expect(getDisplayedIds()).toEqual([]);
+
+    harness.store.dispatch(privacyModeExited());
+    await advanceTime();
+
+    expect(getDisplayedIds()).toEqual(['deferred']);
+  });
+
   beforeEach(async () => {
     addNotification('before-sign-in');
     await emitInboxChange();

@@ -6,6 +6,7 @@ import type { Language } from '../../i18n';
 import { api } from '../api/api';
 import { selectReminders } from '../selectors/reminders';
 import { selectLanguage } from '../selectors/scope';
+import { selectIsPrivacyModeActive } from '../slices/privacyMode';
 import { createNotificationStorage } from '../storage/notificationStorage';
 import type { SyncContext } from '../sync/syncContext';
 import { getNotificationText } from './getNotificationText';
@@ -18,6 +19,8 @@ const MAX_HANDLED_ID_COUNT = 200;
 export interface Notifier {
   /** Fetches the newest notifications and displays the unread ones that it has not handled before. */
   displayNewNotifications(): Promise<void>;
+  /** Displays what privacy mode deferred, once it has ended. Cheap to call on every state change. */
+  displayDeferredNotifications(): void;
   /** Reschedules the reminders if they changed. Cheap enough to call on every state change. */
   updateReminders(): void;
   /** Resolves when the current tasks have ended. */
@@ -36,6 +39,7 @@ export function createNotifier({
   const storage = createNotificationStorage(keyValueStore);
   let lastTask = Promise.resolve();
   let handledIds: string[] | null = null;
+  let hasDeferredNotifications = false;
   let lastReminders: Reminder[] | null = null;
   let lastLanguage: Language | null = null;
   let scheduledJson: string | undefined;
@@ -64,6 +68,11 @@ export function createNotifier({
         continue;
       }
       if (notification.readAt === null) {
+        // The text can name another employee than the one who holds the phone.
+        if (selectIsPrivacyModeActive(getState())) {
+          hasDeferredNotifications = true;
+          return;
+        }
         await pushGateway.displayNotification({
           ...getNotificationText(notification, t),
           id: notification.id,
@@ -105,6 +114,12 @@ export function createNotifier({
 
   return {
     displayNewNotifications: () => appendTask(displayNewNotifications),
+    displayDeferredNotifications() {
+      if (hasDeferredNotifications && !selectIsPrivacyModeActive(getState())) {
+        hasDeferredNotifications = false;
+        appendTask(displayNewNotifications);
+      }
+    },
     updateReminders() {
       const reminders = selectReminders(getState());
       const language = getLanguage();

@@ -31,6 +31,7 @@ export const sync = {
   entry: {
     delivery: 'Delivery to {{name}}',
     replacement: 'Replacement for {{name}}',
+    priorRecord: 'Prior record for {{name}}',
     return: 'Return from {{name}}',
     signature: 'Signature of {{name}}',
     employee: 'New employee {{name}}',

@@ -34,6 +34,7 @@ export const sync: typeof english = {
   entry: {
     delivery: 'Entrega para {{name}}',
     replacement: 'Troca para {{name}}',
+    priorRecord: 'Registro anterior de {{name}}',
     return: 'Devolução de {{name}}',
     signature: 'Assinatura de {{name}}',
     employee: 'Cadastro de {{name}}',
