@@ -46,6 +46,10 @@ var (
 		"id": generatedID("lineId"), "ppeItemId": storedID("ppeItemId"), "quantity": 1,
 		"replacedLine": object{"returnId": generatedID("returnId"), "lineId": storedID("lineId"), "reason": "worn", "condition": "worn"},
 	}}
+	kitBody = object{"id": generatedID("kitId"), "name": "Welding", "jobTitles": []string{"Welder"}, "entries": []object{{
+		"ppeItemId": storedID("ppeItemId"), "alternativePpeItemIds": []storedID{"alternativePpeItemId"},
+		"quantity": 1, "replaceIntervalDays": nil,
+	}}}
 	pendingDelivery = map[string]string{"deliveryId": "pendingDeliveryId"}
 	voidBody        = object{"reason": "Mistake"}
 )
@@ -77,6 +81,11 @@ var isolationCases = map[string]isolationCase{
 	"listPpeItems":  {},
 	"createPpeItem": {body: ppeItemBody},
 	"updatePpeItem": {body: ppeItemBody},
+
+	"listKits":      {},
+	"createKit":     {body: kitBody},
+	"updateKit":     {body: kitBody},
+	"listJobTitles": {},
 
 	"createDelivery": {body: object{
 		"id": generatedID("deliveryId"), "employeeId": storedID("employeeId"), "deliveredAt": apitest.StartTime, "confirmMethod": "online",
@@ -121,6 +130,8 @@ func createTenant(t *testing.T, server *apitest.Server) tenant {
 	}
 	ids := map[string]string{"companyId": company.ID, "unitId": company.UnitID, "employeeId": company.CreateEmployee("João").ID}
 	ids["ppeItemId"] = createRecord("/ppe-items", object{"name": "Gloves", "category": "hands", "certificateNo": "2", "replaceIntervalDays": 10})
+	ids["alternativePpeItemId"] = company.CreateItem().ID
+	ids["kitId"] = company.CreateKit("Welder", apitest.NewKitEntry(ids["ppeItemId"])).ID
 	createDelivery := func(lineID string) string {
 		return createRecord("/deliveries", server.NewSignedDeliveryBody(object{
 			"id": model.NewID(), "employeeId": ids["employeeId"], "deliveredAt": apitest.StartTime, "confirmMethod": "onsite",

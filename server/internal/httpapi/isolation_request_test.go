@@ -115,14 +115,20 @@ func replaceIDs(value any, path string, getID func(idField) string) any {
 		}
 		return replaced
 	case []object:
-		replaced := make([]any, len(typed))
-		for index, element := range typed {
-			replaced[index] = replaceIDs(element, joinPath(path, index), getID)
-		}
-		return replaced
+		return replaceElementIDs(typed, path, getID)
+	case []storedID:
+		return replaceElementIDs(typed, path, getID)
 	default:
 		return value
 	}
+}
+
+func replaceElementIDs[E any](elements []E, path string, getID func(idField) string) []any {
+	replaced := make([]any, len(elements))
+	for index, element := range elements {
+		replaced[index] = replaceIDs(element, joinPath(path, index), getID)
+	}
+	return replaced
 }
 
 // getAuthorizedClient returns a member of target for whom the request of the case succeeds.

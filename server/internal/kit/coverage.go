@@ -29,28 +29,27 @@ type Coverage struct {
 	State CoverageState
 	// MissingEntries holds the kit gaps, in the order of the kit.
 	MissingEntries []apitypes.KitEntry
-	// OverdueCount counts every overdue line in use, also of an item outside the kit.
+	// OverdueCount counts every overdue line in use, also of an item outside the kit. It is 0 without a kit.
 	OverdueCount int
 }
 
 // CalculateCoverage compares the lines of an employee with their kit, which is nil for a job title
 // without one. Any undisputed line of an entry's item or alternative satisfies it, whatever its quantity.
 func CalculateCoverage(kit *apitypes.Kit, lines []LineInUse, today civil.Date) Coverage {
-	coverage := Coverage{State: CoverageNoKit}
+	if kit == nil {
+		return Coverage{State: CoverageNoKit}
+	}
+	coverage := Coverage{State: CoverageEquipped}
 	for _, line := range lines {
 		if line.DueReplaceDate != nil && line.DueReplaceDate.Before(today) {
 			coverage.OverdueCount++
 		}
-	}
-	if kit == nil {
-		return coverage
 	}
 	for _, entry := range kit.Entries {
 		if !isEntrySatisfied(entry, lines) {
 			coverage.MissingEntries = append(coverage.MissingEntries, entry)
 		}
 	}
-	coverage.State = CoverageEquipped
 	if len(coverage.MissingEntries) > 0 || coverage.OverdueCount > 0 {
 		coverage.State = CoverageUnequipped
 	}

@@ -82,6 +82,16 @@ func TestGetPage_SendsReferenceDataOncePerChange(t *testing.T) {
 	assert.Equal(t, "Mittens", client.pullPage().ReferenceData.PpeItems[0].Name)
 }
 
+func TestGetPage_ResendsKitsAfterKitChange(t *testing.T) {
+	company := apitest.NewServer(t).CreateCompany()
+	entry := apitest.NewKitEntry(company.CreateItem().ID)
+	client := newReplica(company).pullAll()
+
+	kit := company.CreateKit("Welder", entry)
+
+	assert.Equal(t, []apitypes.Kit{kit}, client.pullPage().ReferenceData.Kits)
+}
+
 func TestGetPage_ResendsOnlyTheEmployeeOfEachWrite(t *testing.T) {
 	company := apitest.NewServer(t).CreateCompany()
 	company.CreateEmployee("Bruno")
