@@ -151,6 +151,22 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateCurrentUser
+      tags: [account]
+      summary: Change the language of the signed-in user's e-mail, or turn the daily digest on or off.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserPatch' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
   /companies:
     get:
       operationId: listCompanies
@@ -1042,13 +1058,20 @@ components:
         refreshToken: { type: string }
     User:
       type: object
-      required: [id, email, name, locale, canCreateCompany]
+      required: [id, email, name, locale, isDigestEnabled, canCreateCompany]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: string }
         name: { type: string }
         locale: { $ref: '#/components/schemas/Locale' }
+        isDigestEnabled: { type: boolean }
         canCreateCompany: { type: boolean }
+    UserPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        locale: { $ref: '#/components/schemas/Locale' }
+        isDigestEnabled: { type: boolean }
     UserReference:
       type: object
       required: [id, name]
@@ -1844,7 +1867,7 @@ components:
       properties:
         url: { type: string }
         expiresAt: { type: string, format: date-time }
-    NotificationKind: { type: string, enum: [delivery_pending, delivery_confirmed, delivery_disputed, alert_summary] }
+    NotificationKind: { type: string, enum: [delivery_pending, delivery_reminder, delivery_confirmed, delivery_disputed, alert_summary] }
     Notification:
       type: object
       required: [id, kind, companyId, companyName, employeeId, employeeName, unitId, deliveryId, newAlertCount, overdueAlertCount, createdAt, readAt]

@@ -25,7 +25,7 @@ export function parseNotificationTarget(data: unknown): NotificationTarget | nul
 
 export function getNotificationTarget(notification: Notification): NotificationTarget {
   const { id: notificationId, kind, companyId, unitId, employeeId, deliveryId } = notification;
-  if (kind === 'delivery_pending' && employeeId !== null) {
+  if ((kind === 'delivery_pending' || kind === 'delivery_reminder') && employeeId !== null) {
     return { destination: 'myPpe', companyId, notificationId, employeeId };
   }
   return unitId !== null && employeeId !== null && deliveryId !== null

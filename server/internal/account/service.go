@@ -52,12 +52,23 @@ func NewService(db *gorm.DB, clock model.Clock, settings Settings) *Service {
 func (s *Service) GetCurrentUser(ctx context.Context, actor model.Actor) (apitypes.User, error) {
 	var user apitypes.User
 	err := s.db.WithContext(ctx).Table("users").
-		Select("id, email, name, locale, "+model.CanCreateCompanySQL+" AS can_create_company").
+		Select("id, email, name, locale, is_digest_enabled, "+model.CanCreateCompanySQL+" AS can_create_company").
 		Where("id = ?", actor.UserID).Take(&user).Error
 	if err != nil {
 		return user, fmt.Errorf("read user %s: %w", actor.UserID, err)
 	}
 	return user, nil
+}
+
+// UpdateCurrentUser changes the fields that patch sets, and returns the actor's account.
+func (s *Service) UpdateCurrentUser(ctx context.Context, actor model.Actor, patch apitypes.UserPatch) (apitypes.User, error) {
+	err := s.db.WithContext(ctx).Exec(
+		"UPDATE users SET locale = COALESCE(?, locale), is_digest_enabled = COALESCE(?, is_digest_enabled) WHERE id = ?",
+		patch.Locale, patch.IsDigestEnabled, actor.UserID).Error
+	if err != nil {
+		return apitypes.User{}, fmt.Errorf("update user %s: %w", actor.UserID, err)
+	}
+	return s.GetCurrentUser(ctx, actor)
 }
 
 // DeleteExpiredRows deletes the sessions, one-time codes and throttle counters that expired before now.

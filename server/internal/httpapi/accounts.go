@@ -62,3 +62,12 @@ func (h *handlers) GetCurrentUser(c fiber.Ctx) error {
 	user, err := h.accounts.GetCurrentUser(c.Context(), getActor(c))
 	return sendJSON(c, fiber.StatusOK, user, err)
 }
+
+func (h *handlers) UpdateCurrentUser(c fiber.Ctx) error {
+	patch, err := bindBody[apitypes.UserPatch](c)
+	if err != nil {
+		return err
+	}
+	user, err := h.accounts.UpdateCurrentUser(c.Context(), getActor(c), patch)
+	return sendJSON(c, fiber.StatusOK, user, err)
+}

@@ -62,14 +62,14 @@ func (s *Service) ListNotifications(
 }
 
 // filterVisible selects the actor's notifications that the current membership permits: a request
-// to confirm needs the link to that employee and a delivery that is not voided, and any other kind
-// needs a staff role.
+// or reminder to confirm needs the link to that employee and a delivery that is not voided, and any
+// other kind needs a staff role.
 func (s *Service) filterVisible(ctx context.Context, actor model.Actor, indexName string) *gorm.DB {
 	return s.DB.WithContext(ctx).Table("notifications AS notification FORCE INDEX ("+indexName+")").
 		Joins(`STRAIGHT_JOIN memberships membership
 			ON membership.company_id = notification.company_id AND membership.user_id = notification.user_id`).
 		Where("notification.user_id = ?", actor.UserID).
-		Where(`IF(notification.kind = 'delivery_pending',
+		Where(`IF(notification.kind IN ('delivery_pending', 'delivery_reminder'),
 			membership.employee_id = notification.employee_id AND (SELECT delivery.voided_at FROM deliveries delivery
 				WHERE delivery.company_id = notification.company_id AND delivery.id = notification.delivery_id) IS NULL,
 			` + isStaff + `)`)

@@ -7,6 +7,8 @@ package notification
 import (
 	"fmt"
 
+	"gorm.io/gorm"
+
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/auditlog"
 	"gearproof/server/internal/model"
@@ -28,6 +30,24 @@ type content struct {
 func NotifyDeliveryPending(tx *auditlog.Transaction, delivery model.Delivery) error {
 	return insertNotifications(tx, newDeliveryContent(apitypes.NotificationKindDeliveryPending, delivery),
 		`membership.employee_id = @employeeID AND membership.user_id NOT IN (@recorderID, @actorID)`)
+}
+
+// NotifyDeliveryReminders reminds the accounts that can confirm the deliveries whose ids the
+// subquery deliveryIDs selects. The caller prevents repetition, so the rows have no revision.
+func NotifyDeliveryReminders(tx *auditlog.Transaction, deliveryIDs *gorm.DB) error {
+	err := tx.DB.Exec(`INSERT INTO notifications (company_id, id, user_id, kind, employee_id, delivery_id,
+			new_alert_count, overdue_alert_count, change_sequence, created_at)
+		SELECT delivery.company_id, UUID(), membership.user_id, ?, delivery.employee_id, delivery.id, 0, 0, ?, ?
+		FROM deliveries delivery
+		JOIN memberships membership ON membership.company_id = delivery.company_id AND membership.employee_id = delivery.employee_id
+		WHERE delivery.company_id = ? AND delivery.id IN (?) AND membership.user_id <> delivery.by_user_id
+			AND NOT EXISTS (SELECT 1 FROM delivery_revisions revision WHERE revision.company_id = delivery.company_id
+				AND revision.delivery_id = delivery.id AND revision.revised_by_user_id = membership.user_id)`,
+		apitypes.NotificationKindDeliveryReminder, tx.Sequence, tx.Now, tx.Company.ID, deliveryIDs).Error
+	if err != nil {
+		return fmt.Errorf("insert delivery reminders: %w", err)
+	}
+	return nil
 }
 
 // NotifyDeliveryConfirmed notifies the recorder of delivery, if still staff.

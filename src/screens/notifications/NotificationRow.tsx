@@ -11,6 +11,7 @@ import { joinDetails } from '../../utils/joinDetails';
 
 const TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   delivery_pending: { icon: 'package-variant-closed-check', tone: 'primary' },
+  delivery_reminder: { icon: 'bell-ring-outline', tone: 'warning' },
   delivery_confirmed: { icon: 'check-circle-outline', tone: 'success' },
   delivery_disputed: { icon: 'message-alert-outline', tone: 'danger' },
   alert_summary: { icon: 'clock-alert-outline', tone: 'warning' },

@@ -51,6 +51,9 @@ const injectedRtkApi = api.injectEndpoints({
     getCurrentUser: build.mutation<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
       query: () => ({ url: `/me`, method: 'GET' }),
     }),
+    updateCurrentUser: build.mutation<UpdateCurrentUserApiResponse, UpdateCurrentUserApiArg>({
+      query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.userPatch }),
+    }),
     listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
       query: queryArg => ({
         url: `/companies`,
@@ -379,6 +382,10 @@ export type AcceptInvitationApiArg = {
 };
 export type GetCurrentUserApiResponse = /** status 200 OK. */ User;
 export type GetCurrentUserApiArg = void;
+export type UpdateCurrentUserApiResponse = /** status 200 OK. */ User;
+export type UpdateCurrentUserApiArg = {
+  userPatch: UserPatch;
+};
 export type ListCompaniesApiResponse = /** status 200 OK. */ CompanyList;
 export type ListCompaniesApiArg = {
   cursor?: string;
@@ -670,7 +677,12 @@ export type User = {
   email: string;
   name: string;
   locale: Locale;
+  isDigestEnabled: boolean;
   canCreateCompany: boolean;
+};
+export type UserPatch = {
+  locale?: Locale;
+  isDigestEnabled?: boolean;
 };
 export type Unit = {
   id: Id;
@@ -1164,7 +1176,11 @@ export type ConfirmationLink = {
   expiresAt: string;
 };
 export type NotificationKind =
-  'delivery_pending' | 'delivery_confirmed' | 'delivery_disputed' | 'alert_summary';
+  | 'delivery_pending'
+  | 'delivery_reminder'
+  | 'delivery_confirmed'
+  | 'delivery_disputed'
+  | 'alert_summary';
 export type Notification = {
   id: Id;
   kind: NotificationKind;

@@ -9,12 +9,14 @@ export const notifications = {
   earlier: 'Earlier',
   titles: {
     delivery_pending: 'PPE to confirm',
+    delivery_reminder: 'Reminder: PPE to confirm',
     delivery_confirmed: 'Delivery confirmed',
     delivery_disputed: 'Problem reported',
     alert_summary: 'PPE needs attention',
   },
   bodies: {
     delivery_pending: 'Check the items and confirm that you received them.',
+    delivery_reminder: 'A delivery is still waiting for your confirmation.',
     delivery_confirmed: '{{name}} confirmed receipt.',
     delivery_disputed: '{{name}} reported a problem with a delivery.',
   },

@@ -11,12 +11,14 @@ export const notifications: typeof english = {
   earlier: 'Anteriores',
   titles: {
     delivery_pending: 'EPI para confirmar',
+    delivery_reminder: 'Lembrete: EPI para confirmar',
     delivery_confirmed: 'Entrega confirmada',
     delivery_disputed: 'Problema relatado',
     alert_summary: 'EPIs precisam de atenção',
   },
   bodies: {
     delivery_pending: 'Confira os itens e confirme o recebimento.',
+    delivery_reminder: 'Uma entrega ainda aguarda a sua confirmação.',
     delivery_confirmed: '{{name}} confirmou o recebimento.',
     delivery_disputed: '{{name}} relatou um problema em uma entrega.',
   },
