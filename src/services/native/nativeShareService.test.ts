@@ -20,6 +20,22 @@ describe('nativeShareService', () => {
     });
   });
 
+  it('passes a file to the share sheet by URI', async () => {
+    openShareSheet.mockResolvedValue({ success: true, message: 'com.whatsapp' });
+
+    await nativeShareService.shareFile({
+      title: 'File',
+      fileUri: 'file:///cache/File.pdf',
+      fileName: 'File.pdf',
+      mimeType: 'application/pdf',
+    });
+
+    expect(openShareSheet.mock.lastCall?.[0]).toMatchObject({
+      url: 'file:///cache/File.pdf',
+      type: 'application/pdf',
+    });
+  });
+
   it('reports a dismissed share sheet as cancelled', async () => {
     openShareSheet.mockResolvedValue({ success: false, dismissedAction: true, message: '' });
 

@@ -20,7 +20,7 @@ export interface ApiRequest {
 export type ApiResult<Data = unknown> =
   { data: Data; error?: undefined } | { data?: undefined; error: RequestError };
 
-interface ConnectionOptions {
+export interface ConnectionOptions {
   baseUrl: string;
   headers: Record<string, string>;
   signal?: AbortSignal;
@@ -48,7 +48,7 @@ async function readResponse(response: Response) {
   return isImage ? readDataUri(response) : response.json();
 }
 
-function createResponseError(status: number, body: Partial<ApiError> | null): RequestError {
+export function createResponseError(status: number, body: Partial<ApiError> | null): RequestError {
   return typeof body?.code === 'string' && typeof body.message === 'string'
     ? {
         kind: 'api',

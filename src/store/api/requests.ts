@@ -2,16 +2,29 @@ import { selectLanguage } from '../selectors/scope';
 import { connectionChanged } from '../slices/connection';
 import type { AppThunk, Session } from '../types';
 import type { TokenPair } from './generatedApi';
-import { sendHttpRequest, type ApiRequest, type ApiResult } from './httpClient';
+import {
+  sendHttpRequest,
+  type ApiRequest,
+  type ApiResult,
+  type ConnectionOptions,
+} from './httpClient';
 import { isApiError, isOfflineError, isRefusal, OFFLINE_ERROR } from './requestError';
 
-/** Sends `request` with the app's headers, and derives the offline state from its outcome. */
-export function sendRequest<Data>(
-  request: ApiRequest,
-  { accessToken, signal }: { accessToken?: string; signal?: AbortSignal } = {},
+/** Performs one HTTP exchange and never rejects. */
+export type Transport<Data> = (options: ConnectionOptions) => Promise<ApiResult<Data>>;
+
+interface RequestOptions {
+  accessToken?: string;
+  signal?: AbortSignal;
+}
+
+/** Runs `transport` with the app's headers, and derives the offline state from its outcome. */
+function runTransport<Data>(
+  transport: Transport<Data>,
+  { accessToken, signal }: RequestOptions,
 ): AppThunk<Promise<ApiResult<Data>>> {
   return async (dispatch, getState, { services: { apiBaseUrl, deviceInfo } }) => {
-    const result = await sendHttpRequest<Data>(request, {
+    const result = await transport({
       baseUrl: apiBaseUrl,
       headers: {
         'Accept-Language': selectLanguage(getState(), deviceInfo.getLanguageTag()),
@@ -29,6 +42,10 @@ export function sendRequest<Data>(
     }
     return result;
   };
+}
+
+export function sendRequest<Data>(request: ApiRequest, options: RequestOptions = {}) {
+  return runTransport(connection => sendHttpRequest<Data>(request, connection), options);
 }
 
 function refreshTokens(session: Session): AppThunk<Promise<ApiResult<TokenPair>>> {
@@ -58,17 +75,20 @@ function isUnauthorized({ error }: ApiResult): boolean {
 }
 
 /**
- * Sends `request` as the user of `session`. Concurrent 401 responses share one token refresh. Only
+ * Runs `transport` as the user of `session`. Concurrent 401 responses share one token refresh. Only
  * a refusal by the server ends the session; any other refresh failure is reported as offline.
  */
-export function sendAuthorizedRequest(
-  request: ApiRequest,
+export function runAuthorizedTransport<Data>(
+  transport: Transport<Data>,
   session: Session,
-): AppThunk<Promise<ApiResult>> {
+): AppThunk<Promise<ApiResult<Data>>> {
   return async dispatch => {
     const sendWithCurrentToken = () =>
       dispatch(
-        sendRequest(request, { accessToken: session.tokens.accessToken, signal: session.signal }),
+        runTransport(transport, {
+          accessToken: session.tokens.accessToken,
+          signal: session.signal,
+        }),
       );
 
     const usedTokens = session.tokens;
@@ -95,4 +115,11 @@ export function sendAuthorizedRequest(
     }
     return retryResult;
   };
+}
+
+export function sendAuthorizedRequest(request: ApiRequest, session: Session) {
+  return runAuthorizedTransport<unknown>(
+    connection => sendHttpRequest(request, connection),
+    session,
+  );
 }

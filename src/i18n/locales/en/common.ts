@@ -46,6 +46,7 @@ export const common = {
     message: 'This could not be loaded. Check your connection and try again.',
     unexpected: 'This screen could not be shown. Your saved records are safe.',
     notSaved: 'This could not be saved. Try again.',
+    notShared: 'This could not be shared. Try again.',
     noConnection: 'No connection',
   },
   tabs: {

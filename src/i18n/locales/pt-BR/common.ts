@@ -48,6 +48,7 @@ export const common: typeof english = {
     message: 'Não foi possível carregar. Verifique a conexão e tente de novo.',
     unexpected: 'Não foi possível exibir esta tela. Seus registros salvos estão seguros.',
     notSaved: 'Não foi possível salvar. Tente novamente.',
+    notShared: 'Não foi possível compartilhar. Tente novamente.',
     noConnection: 'Sem conexão',
   },
   tabs: {
