@@ -1,6 +1,6 @@
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 };
 
-export const radius = { tile: 10, card: 12, sheet: 24, full: 999 };
+export const radius = { chartBar: 3, tile: 10, card: 12, sheet: 24, full: 999 };
 
 export const borderWidths = { thin: 1, thick: 2 };
 
@@ -37,11 +37,12 @@ export const sizes = {
   /** Width below which a row moves its trailing action to a second line. */
   rowContentMinWidth: 200,
   tile: 40,
-  avatar: { medium: 40, header: 44, large: 56 },
+  avatar: { medium: 40, header: 44, large: 56, hero: 104 },
   actionTile: { height: 48, minWidth: 50 },
   countCardMinWidth: 130,
   stepperInput: 30,
   progressBar: 4,
+  chartBar: 12,
   progressRing: { diameter: 76, strokeWidth: 8 },
   tabPill: { width: 56, height: 30 },
   timelineMarker: 32,
@@ -51,6 +52,7 @@ export const sizes = {
   illustration: { width: 216, circle: 170, satellite: 52 },
   signature: { height: 172, strokeWidth: 3 },
   qrCode: 232,
+  viewfinder: { minHeight: 260, frame: 216, corner: 44, strokeWidth: 4 },
   logo: 72,
   skeletonLine: 12,
   /** Clears a footer button or the tab bar. */

@@ -5,10 +5,15 @@ import type { Alert } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectAssignedEmployees, useAppSelector } from '../../store';
 import { joinDetails } from '../../utils/joinDetails';
-import { Badge, IconTile, ListRow } from '../ui';
+import { Badge, IconTile, ListRow, type RowSelection } from '../ui';
 import { useDueDate } from './useDueDate';
 
-export function CertificateAlertRow({ alert }: { alert: Alert }) {
+interface CertificateAlertRowProps {
+  alert: Alert;
+  selection?: RowSelection;
+}
+
+export function CertificateAlertRow({ alert, selection }: CertificateAlertRowProps) {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const { formatDuePhrase } = useFormatters();
@@ -26,6 +31,7 @@ export function CertificateAlertRow({ alert }: { alert: Alert }) {
         t('inUse', { total: lineCount }),
       )}
       badge={<Badge label={formatDuePhrase(daysLeft)} tone={tone} />}
+      selection={selection}
       onPress={() => navigation.navigate('PpeItemDetail', { ppeItemId })}
     />
   );

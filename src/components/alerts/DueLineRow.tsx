@@ -7,7 +7,7 @@ import { selectIsCompanyArchived, useAppSelector } from '../../store';
 import { useIsCompactLayout } from '../../styles';
 import { CategoryTile } from '../ppe/CategoryTile';
 import type { useLineActions } from '../returns/useLineActions';
-import { IconButton, ListRow, Text } from '../ui';
+import { IconButton, ListRow, Text, type RowSelection } from '../ui';
 import { useDueDate } from './useDueDate';
 
 interface DueLineRowProps {
@@ -15,10 +15,11 @@ interface DueLineRowProps {
   line: Pick<LineInUse, 'id' | 'itemName' | 'category'>;
   dueDate: CalendarDate;
   actions: Pick<ReturnType<typeof useLineActions>, 'openReplacement' | 'openReturn'>;
+  selection?: RowSelection;
 }
 
 /** Opens the PPE file. Its button replaces the line, or returns it from a terminated employee. */
-export function DueLineRow({ employee, line, dueDate, actions }: DueLineRowProps) {
+export function DueLineRow({ employee, line, dueDate, actions, selection }: DueLineRowProps) {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const { formatInlineDuePhrase } = useFormatters();
@@ -46,8 +47,10 @@ export function DueLineRow({ employee, line, dueDate, actions }: DueLineRowProps
         </>
       }
       onPress={() => navigation.navigate('PpeFile', { employeeId: employee.id })}
+      selection={selection}
       trailingAction={
-        !isArchived && (
+        !isArchived &&
+        !selection && (
           <IconButton
             variant="tinted"
             icon={isTerminated ? 'keyboard-return' : 'swap-horizontal'}

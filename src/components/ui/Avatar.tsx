@@ -7,6 +7,13 @@ interface AvatarProps {
   size?: keyof typeof sizes.avatar;
 }
 
+const TEXT_VARIANTS = {
+  medium: 'secondaryStrong',
+  header: 'secondaryStrong',
+  large: 'heading',
+  hero: 'title',
+} as const;
+
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/);
   return words
@@ -23,7 +30,7 @@ export function Avatar({ name, size = 'medium' }: AvatarProps) {
   return (
     <View aria-hidden style={[styles.avatar, { width: diameter, height: diameter }]}>
       <Text
-        variant={size === 'large' ? 'heading' : 'secondaryStrong'}
+        variant={TEXT_VARIANTS[size]}
         color="primary"
         maxFontSizeMultiplier={maxFontScales.fixedSize}
       >

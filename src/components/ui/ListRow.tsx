@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing, useIsCompactLayout, type ColorName } from '../../styles';
+import { opacities, sizes, spacing, useIsCompactLayout, type ColorName } from '../../styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+export interface RowSelection {
+  checked: boolean;
+  /** Omitted for a row that cannot be selected. */
+  onToggle?: () => void;
+}
 
 interface ListRowProps {
   title: string;
@@ -26,6 +32,8 @@ interface ListRowProps {
   footer?: ReactNode;
   showChevron?: boolean;
   onPress?: () => void;
+  /** Makes the whole row a checkbox, in place of `onPress`. */
+  selection?: RowSelection;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
   testID?: string;
@@ -44,6 +52,7 @@ export function ListRow({
   footer,
   showChevron = false,
   onPress,
+  selection,
   accessibilityLabel,
   testID,
 }: ListRowProps) {
@@ -55,6 +64,15 @@ export function ListRow({
     { flexBasis: sizes.rowContentMinWidth * fontScale },
   ];
   const isBadgeBesideTitle = !isCompact && Boolean(children);
+  const isDisabled = selection !== undefined && selection.onToggle === undefined;
+  const pressProps = selection
+    ? ({
+        role: 'checkbox',
+        'aria-checked': selection.checked,
+        disabled: isDisabled,
+        onPress: selection.onToggle,
+      } as const)
+    : onPress && { onPress };
 
   const content = (
     <>
@@ -77,18 +95,25 @@ export function ListRow({
       {!isCompact && !isBadgeBesideTitle && badge}
       {trailing}
       {showChevron && <Icon name="chevron-right" />}
+      {selection?.onToggle && (
+        <Icon
+          name={selection.checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size="lg"
+          color={selection.checked ? 'primary' : 'textSecondary'}
+        />
+      )}
     </>
   );
 
   return (
     <View testID={testID}>
       <View style={styles.row}>
-        {onPress ? (
+        {pressProps ? (
           <Touchable
             aria-label={accessibilityLabel}
             feedback="highlight"
-            onPress={onPress}
-            style={mainStyle}
+            {...pressProps}
+            style={[mainStyle, isDisabled && styles.disabled]}
           >
             {content}
           </Touchable>
@@ -118,6 +143,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: sizes.rowPaddingVertical,
   },
+  disabled: { opacity: opacities.disabled },
   beforeAction: { paddingRight: spacing.xs },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -21,7 +21,7 @@ export { HoldButton } from './HoldButton';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
-export { ListRow } from './ListRow';
+export { ListRow, type RowSelection } from './ListRow';
 export { Logo } from './Logo';
 export { OptionList, type SelectOption } from './OptionList';
 export { ProgressBar } from './ProgressBar';
