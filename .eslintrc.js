@@ -5,6 +5,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-community/netinfo',
   'react-native-background-fetch',
   'react-native-bootsplash',
+  'react-native-camera-kit',
   'react-native-device-info',
   'react-native-geolocation-service',
   'react-native-keychain',

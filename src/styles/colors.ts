@@ -12,6 +12,7 @@ export const fixedColors = {
   summaryTrack: '#3E6585',
   switchTrack: '#7C8798',
   switchThumb: '#FFFFFF',
+  viewfinderBackground: '#10161F',
 };
 
 export const lightColors = {

@@ -10,6 +10,8 @@ export interface SegmentedControlProps<Value extends string> extends FieldProps 
   onChange: (value: Value) => void;
   /** Names the group when it has no visible `label`. */
   accessibilityLabel?: string;
+  /** `content` gives longer labels wider segments, for labels that do not fit equal ones. */
+  sizing?: 'equal' | 'content';
 }
 
 export function SegmentedControl<Value extends string>({
@@ -17,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   accessibilityLabel,
+  sizing = 'equal',
   ...fieldProps
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.touchTarget, !isCompact && styles.equalWidth]}
+              style={[styles.touchTarget, sizing === 'equal' && !isCompact && styles.equalWidth]}
             >
               <View style={[styles.segment, isSelected && styles.selected]}>
                 <Text

@@ -17,6 +17,7 @@ jest.mock('react-native-background-fetch', () => ({
   registerHeadlessTask: jest.fn(),
 }));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn().mockResolvedValue() }));
+jest.mock('react-native-camera-kit', () => ({}));
 jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock'),
 );

@@ -3,12 +3,19 @@
 
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
+  <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <!-- Declared by react-native-notify-kit. The reminders use inexact alarms. -->
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+  <!-- Declared by react-native-camera-kit. Scanning reads no stored picture. -->
+  <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <!-- Declared by react-native-fs. The app writes only to its private storage. -->
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+
+  <!-- The CAMERA permission would otherwise hide the app from devices without these features. -->
+  <uses-feature android:name="android.hardware.camera" android:required="false" />
+  <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
   <!-- React Native's Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
   <application
