@@ -37,6 +37,7 @@ linters:
             - '**/internal/civil/**'
             - '**/internal/onetimecode/**'
             - '**/internal/throttle/**'
+            - '**/internal/spreadsheet/**'
           deny:
             - { pkg: gearproof/server/internal/auditlog, desc: it is in layer 2 }
             - { pkg: gearproof/server/internal/alert, desc: it is in layer 2 }
@@ -51,6 +52,7 @@ linters:
             - { pkg: gearproof/server/internal/document, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
@@ -75,6 +77,7 @@ linters:
             - { pkg: gearproof/server/internal/document, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
@@ -95,6 +98,7 @@ linters:
           deny:
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
@@ -107,6 +111,7 @@ linters:
             - '!$test'
             - '**/internal/snapshot/**'
             - '**/internal/timeline/**'
+            - '**/internal/forecast/**'
             - '**/internal/confirmationpage/**'
             - '**/internal/export/**'
             - '**/internal/importer/**'

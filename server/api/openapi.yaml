@@ -927,6 +927,38 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/JobTitleList' }
         default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/forecast:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: getForecast
+      tags: [forecast]
+      summary: Calculate the quantities that are needed within 90 days, by item and size (staff).
+      parameters:
+        - { $ref: '#/components/parameters/UnitFilter' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Forecast' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/forecast.xlsx:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: getForecastWorkbook
+      tags: [forecast]
+      summary: Download the forecast as a spreadsheet in the company's language (staff).
+      parameters:
+        - { $ref: '#/components/parameters/UnitFilter' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1819,6 +1851,39 @@ components:
       properties:
         replacementDue: { $ref: '#/components/schemas/UrgencyCounts' }
         certificateExpiry: { $ref: '#/components/schemas/UrgencyCounts' }
+
+    Forecast:
+      type: object
+      required: [date, items]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        items:
+          type: array
+          description: The items with any quantity, by name. The periods start on `date`.
+          items: { $ref: '#/components/schemas/ForecastItem' }
+    ForecastItem:
+      type: object
+      required: [ppeItemId, name, category, certificateNo, hasSizes, sizes]
+      properties:
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/PpeCategory' }
+        certificateNo: { type: string }
+        hasSizes: { type: boolean, description: 'When true, a null size is an unknown size.' }
+        sizes: { type: array, items: { $ref: '#/components/schemas/ForecastSize' } }
+    ForecastSize:
+      type: object
+      description: >-
+        The due quantities are cumulative. A line counts each time that it would fall due if
+        replaced on time, and an overdue line as if replaced today. A kit gap counts once.
+      required: [size, overdueQuantity, kitGapQuantity, dueQuantity30Days, dueQuantity60Days, dueQuantity90Days]
+      properties:
+        size: { type: string, nullable: true }
+        overdueQuantity: { type: integer }
+        kitGapQuantity: { type: integer }
+        dueQuantity30Days: { type: integer }
+        dueQuantity60Days: { type: integer }
+        dueQuantity90Days: { type: integer }
 
     ConfirmationInput:
       type: object

@@ -112,6 +112,9 @@ var isolationCases = map[string]isolationCase{
 
 	"listAlerts":     {},
 	"getAlertCounts": {},
+
+	"getForecast":         {},
+	"getForecastWorkbook": {},
 }
 
 // tenant is a company with one record of each kind, all of one employee.

@@ -18,6 +18,7 @@ import (
 	"gearproof/server/internal/delivery"
 	"gearproof/server/internal/employee"
 	"gearproof/server/internal/filestore"
+	"gearproof/server/internal/forecast"
 	"gearproof/server/internal/kit"
 	"gearproof/server/internal/model"
 	"gearproof/server/internal/notification"
@@ -53,6 +54,7 @@ type handlers struct {
 	kits         kit.Service
 	deliveries   delivery.Service
 	alerts       alert.Service
+	forecasts    forecast.Service
 	inbox        notification.Service
 	snapshots    snapshot.Service
 	timelines    timeline.Service
@@ -69,6 +71,7 @@ func newHandlers(dependencies Dependencies) *handlers {
 		kits:         kit.Service{DB: db, Clock: clock},
 		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
 		alerts:       alert.Service{DB: db, Clock: clock},
+		forecasts:    forecast.Service{DB: db, Clock: clock},
 		inbox:        notification.Service{DB: db, Clock: clock},
 		snapshots:    snapshot.Service{DB: db, Clock: clock},
 		timelines:    timeline.Service{DB: db},

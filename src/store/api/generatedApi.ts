@@ -348,6 +348,22 @@ const injectedRtkApi = api.injectEndpoints({
     listJobTitles: build.query<ListJobTitlesApiResponse, ListJobTitlesApiArg>({
       query: queryArg => ({ url: `/companies/${queryArg.companyId}/job-titles` }),
     }),
+    getForecast: build.query<GetForecastApiResponse, GetForecastApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/forecast`,
+        params: {
+          unitId: queryArg.unitId,
+        },
+      }),
+    }),
+    getForecastWorkbook: build.query<GetForecastWorkbookApiResponse, GetForecastWorkbookApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/forecast.xlsx`,
+        params: {
+          unitId: queryArg.unitId,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -627,6 +643,16 @@ export type UpdateKitApiArg = {
 export type ListJobTitlesApiResponse = /** status 200 OK. */ JobTitleList;
 export type ListJobTitlesApiArg = {
   companyId: Id;
+};
+export type GetForecastApiResponse = /** status 200 OK. */ Forecast;
+export type GetForecastApiArg = {
+  companyId: Id;
+  unitId?: Id;
+};
+export type GetForecastWorkbookApiResponse = /** status 200 OK. */ Blob;
+export type GetForecastWorkbookApiArg = {
+  companyId: Id;
+  unitId?: Id;
 };
 export type ApiError = {
   /** Stable identifier, such as employee_terminated. */
@@ -1226,4 +1252,26 @@ export type JobTitle = {
 };
 export type JobTitleList = {
   items: JobTitle[];
+};
+export type ForecastSize = {
+  size: string | null;
+  overdueQuantity: number;
+  kitGapQuantity: number;
+  dueQuantity30Days: number;
+  dueQuantity60Days: number;
+  dueQuantity90Days: number;
+};
+export type ForecastItem = {
+  ppeItemId: Id;
+  name: string;
+  category: PpeCategory;
+  certificateNo: string;
+  /** When true, a null size is an unknown size. */
+  hasSizes: boolean;
+  sizes: ForecastSize[];
+};
+export type Forecast = {
+  date: CalendarDate;
+  /** The items with any quantity, by name. The periods start on `date`. */
+  items: ForecastItem[];
 };
