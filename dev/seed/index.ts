@@ -4,6 +4,7 @@ import type { ApiClient } from './ApiClient';
 import { seedCatalog } from './catalog';
 import { seedConfirmationScenarios } from './confirmationScenarios';
 import { SEED_TIME_ZONE } from './dates';
+import { seedCoverageScenarios, seedKits } from './kitScenarios';
 import { seedScenarios } from './scenarios';
 import { adminLogin, technicianLogin } from './testLogins';
 import { seedWorkforce } from './workforce';
@@ -44,6 +45,8 @@ async function seedMetalworks(server: ServerAccess, admin: ApiClient): Promise<v
   await seedConfirmationScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') }, server);
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 1') }, 1200, 96);
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 2') }, 2001, 25);
+  await seedCoverageScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });
+  await seedKits(seeded);
 }
 
 async function seedConstructionCompany(admin: ApiClient): Promise<void> {
@@ -55,6 +58,7 @@ async function seedConstructionCompany(admin: ApiClient): Promise<void> {
   });
   const unit = getUnit(seeded.company, 'Obra Jardim das Flores');
   await seedWorkforce({ ...seeded, unit }, 5001, 20);
+  await seedKits(seeded);
 }
 
 /** Fills an empty server, through its API, with two companies and a year of history. */

@@ -26,6 +26,10 @@ export function findKit(kitIndex: KitIndex, jobTitle: string): Kit | undefined {
   return kitIndex.get(normalizeSearchText(jobTitle));
 }
 
+export function listEntryItemIds(entry: KitEntry): string[] {
+  return [entry.ppeItemId, ...entry.alternativePpeItemIds];
+}
+
 /** True when `ppeItemId` is the item of `entry` or one of its alternatives. */
 export function isEntryItem(entry: KitEntry, ppeItemId: string): boolean {
   return entry.ppeItemId === ppeItemId || entry.alternativePpeItemIds.includes(ppeItemId);

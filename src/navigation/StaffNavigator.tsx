@@ -5,6 +5,7 @@ import { PpeItemDetailScreen } from '../screens/catalog/PpeItemDetailScreen';
 import { PpeItemFormScreen } from '../screens/catalog/PpeItemFormScreen';
 import { CompanyFormScreen } from '../screens/companies/CompanyFormScreen';
 import { CompanyPickerScreen } from '../screens/companies/CompanyPickerScreen';
+import { CoverageScreen } from '../screens/coverage/CoverageScreen';
 import { DueLinesScreen } from '../screens/dashboard/DueLinesScreen';
 import { PendingDeliveriesScreen } from '../screens/dashboard/PendingDeliveriesScreen';
 import { DeliveryFormScreen } from '../screens/deliveries/DeliveryFormScreen';
@@ -12,6 +13,9 @@ import { PendingSignatureScreen } from '../screens/deliveries/PendingSignatureSc
 import { SignatureScreen } from '../screens/deliveries/SignatureScreen';
 import { EmployeeFormScreen } from '../screens/employees/EmployeeFormScreen';
 import { EmployeePickerScreen } from '../screens/employees/EmployeePickerScreen';
+import { JobTitlePickerScreen } from '../screens/kits/JobTitlePickerScreen';
+import { KitScreen } from '../screens/kits/KitScreen';
+import { KitsScreen } from '../screens/kits/KitsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { DeliveryDetailScreen } from '../screens/ppeFile/DeliveryDetailScreen';
 import { PpeFileScreen } from '../screens/ppeFile/PpeFileScreen';
@@ -49,6 +53,10 @@ export function StaffNavigator() {
             <Stack.Screen name="Signature" component={SignatureScreen} />
             <Stack.Screen name="PendingSignature" component={PendingSignatureScreen} />
           </Stack.Group>
+          <Stack.Screen name="Coverage" component={CoverageScreen} />
+          <Stack.Screen name="Kits" component={KitsScreen} />
+          <Stack.Screen name="Kit" component={KitScreen} />
+          <Stack.Screen name="JobTitlePicker" component={JobTitlePickerScreen} />
           <Stack.Screen name="PpeItemDetail" component={PpeItemDetailScreen} />
           <Stack.Screen name="PpeItemForm" component={PpeItemFormScreen} />
         </Stack.Group>

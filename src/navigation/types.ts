@@ -42,6 +42,11 @@ export type StaffStackParams = SharedStackParams & {
   DeliveryForm: { employeeId: string; draftSource?: DraftSource };
   Signature: SignatureRequest;
   PendingSignature: { employeeId: string; delivery: UnconfirmedDelivery };
+  Coverage: undefined;
+  Kits: { filter: 'unassigned' } | undefined;
+  /** Without `kitId` the kit is new. `jobTitles` replaces the job titles in the form. */
+  Kit: { kitId?: string; jobTitles?: string[] };
+  JobTitlePicker: { kitId?: string; jobTitles: string[] };
   PpeItemDetail: { ppeItemId: string };
   PpeItemForm: { ppeItemId: string } | undefined;
 };

@@ -8,6 +8,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import type { StaffTabProps } from '../../navigation/types';
 import { selectIsCompanyArchived, useAppSelector } from '../../store';
 import { spacing, useIsCompactLayout } from '../../styles';
+import { CoverageCard } from './CoverageCard';
 import { DashboardCounts } from './DashboardCounts';
 import { DashboardHeader } from './DashboardHeader';
 import { DashboardSkeleton } from './DashboardSkeleton';
@@ -22,6 +23,7 @@ export function DashboardScreen({ navigation }: StaffTabProps<'Home'>) {
   return (
     <Screen header={<DashboardHeader />} banner={<SyncBanner />} onRefresh={onRefresh}>
       <SnapshotBoundary skeleton={<DashboardSkeleton />}>
+        <CoverageCard />
         <DashboardCounts />
         {isArchived ? (
           <Banner

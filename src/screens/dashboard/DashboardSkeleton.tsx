@@ -21,6 +21,7 @@ function CountRowSkeleton() {
 export function DashboardSkeleton() {
   return (
     <>
+      <Skeleton height={sizes.progressRing.diameter + 2 * spacing.lg} shape="card" />
       <CountRowSkeleton />
       <CountRowSkeleton />
       <Skeleton height={sizes.button.medium} />

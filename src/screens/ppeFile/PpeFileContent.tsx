@@ -23,6 +23,7 @@ import { spacing } from '../../styles';
 import { EmployeeAccessCard } from './EmployeeAccessCard';
 import { EmployeeHeader } from './EmployeeHeader';
 import { LinesInUseSection } from './LinesInUseSection';
+import { MissingItemsSection } from './MissingItemsSection';
 import { ReturnRecordSheets } from './ReturnRecordSheets';
 import { useHistory } from './useHistory';
 
@@ -90,6 +91,7 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
           <UnconfirmedDeliveryRow employee={employee} delivery={delivery} heading="state" />
         </CardGroup>
       ))}
+      <MissingItemsSection file={file} />
       <LinesInUseSection
         lines={lines}
         dueContext={dueContext}

@@ -18,7 +18,7 @@ import { InvitationCodeRow } from './InvitationCodeRow';
 import { SyncQueueRow } from './SyncQueueRow';
 
 export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
-  const { t } = useTranslation(['settings', 'companies', 'common']);
+  const { t } = useTranslation(['settings', 'companies', 'common', 'kits']);
   const company = useAppSelector(selectActiveCompany);
   const unit = useAppSelector(selectActiveUnit);
 
@@ -50,6 +50,13 @@ export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
             onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
           />
         )}
+        <ListRow
+          leading={<IconTile icon="shield-account-outline" />}
+          title={t('kits:title')}
+          subtitle={t('kits:moreDetail')}
+          showChevron
+          onPress={() => navigation.navigate('Kits')}
+        />
         <InvitationCodeRow />
       </CardGroup>
       <SectionHeader title={t('more.app')} />

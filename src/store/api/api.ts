@@ -39,6 +39,7 @@ export const api = generatedApi
       getAlertCounts: { providesTags: ['Alert'], extraOptions: listCache },
       getEmployee: { providesTags: ['History'], extraOptions: historyCache },
       getDelivery: { providesTags: ['History'], extraOptions: historyCache },
+      listJobTitles: { providesTags: ['JobTitle'], extraOptions: listCache },
       listInvitations: { providesTags: ['Invitation'] },
 
       markNotificationsRead: { invalidatesTags: ['Notification'] },
@@ -55,6 +56,8 @@ export const api = generatedApi
       voidStatusChange: snapshotMutation,
       createPpeItem: snapshotMutation,
       updatePpeItem: snapshotMutation,
+      createKit: snapshotMutation,
+      updateKit: snapshotMutation,
       reviseDelivery: snapshotMutation,
       voidDelivery: snapshotMutation,
       voidReturn: snapshotMutation,

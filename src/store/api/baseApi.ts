@@ -2,7 +2,14 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 
 import { baseQuery } from './baseQuery';
 
-export const TAG_TYPES = ['Company', 'Alert', 'History', 'Invitation', 'Notification'] as const;
+export const TAG_TYPES = [
+  'Company',
+  'Alert',
+  'History',
+  'Invitation',
+  'JobTitle',
+  'Notification',
+] as const;
 
 /** The API without endpoints. generatedApi.ts injects those of openapi.yaml. */
 export const baseApi = createApi({

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { buildCoverageLists } from '../../domain/coverage';
 import { createKitIndex, findKit } from '../../domain/kits';
 import type { Kit } from '../../domain/types';
 import type { RootState } from '../types';
-import { selectPpeFile } from './ppeFiles';
-import { selectSnapshot } from './scope';
+import { selectPpeFile, selectPpeFiles } from './ppeFiles';
+import { selectSnapshot, selectToday } from './scope';
 
 const NO_KITS: Kit[] = [];
 
@@ -20,3 +21,9 @@ export function selectEmployeeKit(state: RootState, employeeId: string) {
   const file = selectPpeFile(state, employeeId);
   return file && findKit(selectKitIndex(state), file.employee.jobTitle);
 }
+
+/** The dashboard's ring counts the lengths of these lists. */
+export const selectCoverageLists = createSelector(
+  [selectPpeFiles, selectKitIndex, selectToday],
+  buildCoverageLists,
+);

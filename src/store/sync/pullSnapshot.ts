@@ -61,7 +61,7 @@ export async function pullSnapshot(scope: Scope, context: SyncContext): Promise<
 
   dispatch(snapshotPulled(synced));
   if (synced.snapshot !== previous || includedEntries.length > 0) {
-    dispatch(api.util.invalidateTags(['Alert', 'History']));
+    dispatch(api.util.invalidateTags(['Alert', 'History', 'JobTitle']));
   }
   if (synced.snapshot.referenceData !== previous?.referenceData) {
     dispatch(api.util.invalidateTags(['Company']));

@@ -9,6 +9,8 @@ export const employees = {
     disputed: 'Disputed',
     notReturned_one: '{{count, number}} not returned',
     notReturned_other: '{{count, number}} not returned',
+    missing_one: '{{count, number}} missing',
+    missing_other: '{{count, number}} missing',
     overdue_one: '{{count, number}} overdue',
     overdue_other: '{{count, number}} overdue',
     pending: 'Pending',

@@ -11,6 +11,8 @@ export const employees: typeof english = {
     disputed: 'Contestada',
     notReturned_one: '{{count, number}} não devolvido',
     notReturned_other: '{{count, number}} não devolvidos',
+    missing_one: '{{count, number}} em falta',
+    missing_other: '{{count, number}} em falta',
     overdue_one: '{{count, number}} vencido',
     overdue_other: '{{count, number}} vencidos',
     pending: 'Pendente',

@@ -4,10 +4,12 @@ import { catalog } from './catalog';
 import { common } from './common';
 import { companies } from './companies';
 import { confirmation } from './confirmation';
+import { coverage } from './coverage';
 import { dashboard } from './dashboard';
 import { deliveries } from './deliveries';
 import { domain } from './domain';
 import { employees } from './employees';
+import { kits } from './kits';
 import { myPpe } from './myPpe';
 import { notifications } from './notifications';
 import { ppeFile } from './ppeFile';
@@ -22,10 +24,12 @@ export const ptBR = {
   common,
   companies,
   confirmation,
+  coverage,
   dashboard,
   deliveries,
   domain,
   employees,
+  kits,
   myPpe,
   notifications,
   ppeFile,

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, ListRow, Text } from '../../components/ui';
+import type { Kit } from '../../domain/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectPpeItemsById, useAppSelector } from '../../store';
+
+interface KitRowProps {
+  kit: Kit;
+  /** Undefined until the headcounts are loaded. */
+  employeeCount: number | undefined;
+  onPress: () => void;
+}
+
+export function KitRow({ kit, employeeCount, onPress }: KitRowProps) {
+  const { t } = useTranslation('kits');
+  const { formatNumber } = useFormatters();
+  const itemsById = useAppSelector(selectPpeItemsById);
+  const itemNames = kit.entries.flatMap(entry => itemsById.get(entry.ppeItemId)?.name ?? []);
+  const isEmpty = kit.entries.length === 0;
+
+  return (
+    <ListRow
+      testID="kit-row"
+      leading={
+        <IconTile
+          icon={isEmpty ? 'shield-off-outline' : 'shield-account-outline'}
+          tone={isEmpty || kit.archived ? 'neutral' : 'primary'}
+        />
+      }
+      title={kit.name}
+      subtitle={kit.archived ? undefined : kit.jobTitles.join(', ') || t('jobTitles.none')}
+      subtitleLineCount={2}
+      trailing={
+        !kit.archived &&
+        employeeCount !== undefined && (
+          <View style={styles.headcount}>
+            <Text variant="bodyStrong">{formatNumber(employeeCount)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t('list.headcountUnit', { count: employeeCount })}
+            </Text>
+          </View>
+        )
+      }
+      onPress={onPress}
+    >
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {isEmpty ? t('noPpe.title') : itemNames.join(' · ')}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ headcount: { alignItems: 'flex-end' } });
