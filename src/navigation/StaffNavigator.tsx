@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
+import { BatchDeliveryScreen } from '../screens/batchDelivery/BatchDeliveryScreen';
 import { PpeItemDetailScreen } from '../screens/catalog/PpeItemDetailScreen';
 import { PpeItemFormScreen } from '../screens/catalog/PpeItemFormScreen';
 import { CompanyFormScreen } from '../screens/companies/CompanyFormScreen';
@@ -52,6 +53,7 @@ export function StaffNavigator() {
           <Stack.Group screenOptions={{ gestureEnabled: false }}>
             <Stack.Screen name="Signature" component={SignatureScreen} />
             <Stack.Screen name="PendingSignature" component={PendingSignatureScreen} />
+            <Stack.Screen name="BatchDelivery" component={BatchDeliveryScreen} />
           </Stack.Group>
           <Stack.Screen name="Coverage" component={CoverageScreen} />
           <Stack.Screen name="Kits" component={KitsScreen} />

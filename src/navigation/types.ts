@@ -4,6 +4,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { DraftSource } from '../components/deliveries/draftSource';
 import type { SignatureRequest } from '../components/deliveries/useDeliveryForm';
+import type { BatchTarget } from '../domain/batchDelivery';
 import type { EmployeeStatus, UnconfirmedDelivery } from '../domain/types';
 
 export type AuthStackParams = {
@@ -41,6 +42,7 @@ export type StaffStackParams = SharedStackParams & {
   DeliveryDetail: { employeeId: string; deliveryId: string };
   DeliveryForm: { employeeId: string; draftSource?: DraftSource };
   Signature: SignatureRequest;
+  BatchDelivery: { targets: BatchTarget[] };
   PendingSignature: { employeeId: string; delivery: UnconfirmedDelivery };
   Coverage: undefined;
   Kits: { filter: 'unassigned' } | undefined;

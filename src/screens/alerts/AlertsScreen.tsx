@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CertificateAlertRow } from '../../components/alerts/CertificateAlertRow';
 import { DueLineRow } from '../../components/alerts/DueLineRow';
+import { BatchSelectionButton } from '../../components/batchDelivery/BatchSelectionButton';
+import { BatchSelectionFooter } from '../../components/batchDelivery/BatchSelectionFooter';
+import { useBatchSelection } from '../../components/batchDelivery/useBatchSelection';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { useLineActions } from '../../components/returns/useLineActions';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -16,6 +19,7 @@ import {
   SegmentedControl,
   TabHeader,
 } from '../../components/ui';
+import { getAlertTarget } from '../../domain/batchDelivery';
 import type { Alert } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -35,6 +39,9 @@ export function AlertsScreen() {
   const isOffline = useAppSelector(selectIsOffline);
   const [filter, setFilter] = useState<UrgencyFilter>('all');
   const groups = useAlertGroups(filter);
+  const selection = useBatchSelection(
+    groups.replacementAlerts.flatMap(alert => getAlertTarget(alert) ?? []),
+  );
   const hasAlerts = groups.certificateAlerts.length + groups.replacementAlerts.length > 0;
 
   const formatCount = (count?: number) => (count === undefined ? undefined : formatNumber(count));
@@ -46,14 +53,16 @@ export function AlertsScreen() {
 
   function renderAlert(alert: Alert) {
     const { employee, refId, itemName, category, dueDate } = alert;
+    const rowSelection = selection.getRowSelection(getAlertTarget(alert));
     return employee === null ? (
-      <CertificateAlertRow alert={alert} />
+      <CertificateAlertRow alert={alert} selection={rowSelection} />
     ) : (
       <DueLineRow
         employee={employee}
         line={{ id: refId, itemName, category }}
         dueDate={dueDate}
         actions={lineActions}
+        selection={rowSelection}
       />
     );
   }
@@ -89,7 +98,10 @@ export function AlertsScreen() {
   return (
     <Screen
       scrollable={false}
-      header={<TabHeader title={t('title')} />}
+      header={
+        <TabHeader title={t('title')} action={<BatchSelectionButton selection={selection} />} />
+      }
+      footer={selection.isActive && <BatchSelectionFooter selection={selection} />}
       banner={
         <>
           {errorBanner || <SyncBanner />}

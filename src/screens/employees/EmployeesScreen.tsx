@@ -1,8 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BatchSelectionButton } from '../../components/batchDelivery/BatchSelectionButton';
+import { BatchSelectionFooter } from '../../components/batchDelivery/BatchSelectionFooter';
+import { useBatchSelection } from '../../components/batchDelivery/useBatchSelection';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Button, ChipGroup, Screen, SearchField, TabHeader } from '../../components/ui';
+import { getEmployeeTarget } from '../../domain/batchDelivery';
 import { countEmployeesByStatus, type StatusFilter } from '../../domain/employeeRoster';
 import { useEmployeeSearch } from '../../hooks/useEmployeeSearch';
 import type { StaffTabProps } from '../../navigation/types';
@@ -33,6 +37,9 @@ export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'
   const files = useEmployeeSearch(query, status);
   const matchingFiles = useEmployeeSearch(query, 'all');
   const counts = useMemo(() => countEmployeesByStatus(matchingFiles), [matchingFiles]);
+  const selection = useBatchSelection(
+    useMemo(() => files.flatMap(file => getEmployeeTarget(file.employee) ?? []), [files]),
+  );
 
   const addButton = (
     <Button
@@ -66,7 +73,18 @@ export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'
   return (
     <Screen
       scrollable={false}
-      header={<TabHeader title={t('title')} action={!isArchived && addButton} />}
+      header={
+        <TabHeader
+          title={t('title')}
+          action={
+            <>
+              <BatchSelectionButton isIconOnly selection={selection} />
+              {!isArchived && !selection.isActive && addButton}
+            </>
+          }
+        />
+      }
+      footer={selection.isActive && <BatchSelectionFooter selection={selection} />}
       banner={<SyncBanner />}
       toolbar={hasEmployees && toolbar}
     >
@@ -74,6 +92,7 @@ export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'
         // A new list starts at its first row.
         key={status}
         files={files}
+        selection={selection}
         onSelect={employeeId => navigation.navigate('PpeFile', { employeeId })}
         empty={
           <EmployeeListEmptyState

@@ -1,5 +1,6 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
+import { batchDelivery } from './batchDelivery';
 import { catalog } from './catalog';
 import { common } from './common';
 import { companies } from './companies';
@@ -20,6 +21,7 @@ import { sync } from './sync';
 export const ptBR = {
   alerts,
   auth,
+  batchDelivery,
   catalog,
   common,
   companies,
