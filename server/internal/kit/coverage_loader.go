@@ -20,7 +20,7 @@ type EmployeeCoverage struct {
 }
 
 // LoadCoverage returns the coverage of each active employee of unitID, or of the company when it
-// is nil, ordered by employee id, in at most five queries. The caller checks permissions and that
+// is nil, ordered by employee id, in at most six queries. The caller checks permissions and that
 // the unit exists.
 func LoadCoverage(db *gorm.DB, companyID string, unitID *string, today civil.Date) ([]EmployeeCoverage, error) {
 	kitsByTitleKey, err := loadKitsByTitleKey(db, companyID)
@@ -28,11 +28,16 @@ func LoadCoverage(db *gorm.DB, companyID string, unitID *string, today civil.Dat
 		return nil, err
 	}
 	var employees []model.Employee
-	err = filterActiveEmployees(db, companyID, unitID).Select("id", "job_title", "last_sizes").Order("id").Find(&employees).Error
-	if err != nil {
+	query := db.Select("id", "job_title", "last_sizes").Where("company_id = ? AND status = 'active'", companyID)
+	if unitID != nil {
+		query = query.Where("unit_id = ?", *unitID)
+	} else {
+		query = query.Table("employees FORCE INDEX (PRIMARY)")
+	}
+	if err := query.Order("id").Find(&employees).Error; err != nil {
 		return nil, fmt.Errorf("read active employees: %w", err)
 	}
-	linesByEmployeeID, err := loadLinesInUse(filterActiveEmployees(db, companyID, unitID))
+	linesByEmployeeID, err := loadLinesInUse(db, companyID)
 	if err != nil {
 		return nil, fmt.Errorf("read lines in use: %w", err)
 	}
@@ -58,34 +63,42 @@ func loadKitsByTitleKey(db *gorm.DB, companyID string) (map[string]*apitypes.Kit
 	return kitsByTitleKey, err
 }
 
-func filterActiveEmployees(db *gorm.DB, companyID string, unitID *string) *gorm.DB {
-	query := db.Table("employees").Where("employees.company_id = ? AND employees.status = 'active'", companyID)
-	if unitID != nil {
-		query = query.Where("employees.unit_id = ?", *unitID)
+func findDisputedLineIDs(db *gorm.DB, companyID string) (map[string]bool, error) {
+	var lineIDs []string
+	err := db.Raw(`SELECT line.id FROM deliveries delivery FORCE INDEX (deliveries_confirmation)
+		STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_delivery)
+			ON line.company_id = delivery.company_id AND line.delivery_id = delivery.id
+		WHERE delivery.company_id = ? AND delivery.confirm_state = 'disputed'`, companyID).Scan(&lineIDs).Error
+	isDisputed := make(map[string]bool, len(lineIDs))
+	for _, lineID := range lineIDs {
+		isDisputed[lineID] = true
 	}
-	return query
+	return isDisputed, err
 }
 
-// loadLinesInUse returns the lines of the employees of employeeQuery, by employee id.
-func loadLinesInUse(employeeQuery *gorm.DB) (map[string][]LineInUse, error) {
-	rows, err := employeeQuery.
-		Select("line.employee_id, line.ppe_item_id, line.due_replace_date, disputed.id IS NOT NULL").
-		Joins(`STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_employee)
-			ON line.company_id = employees.company_id AND line.employee_id = employees.id AND line.state = 'in_use'`).
-		Joins(`LEFT JOIN deliveries disputed FORCE INDEX (deliveries_confirmation)
-			ON disputed.company_id = line.company_id AND disputed.confirm_state = 'disputed'
-				AND disputed.employee_id = line.employee_id AND disputed.id = line.delivery_id`).Rows()
+// loadLinesInUse returns the lines of the whole company by employee id, from the covering index
+// delivery_lines_item. A filter by unit would cost a lookup of the employee for each line.
+func loadLinesInUse(db *gorm.DB, companyID string) (map[string][]LineInUse, error) {
+	isDisputed, err := findDisputedLineIDs(db, companyID)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := db.Raw(`SELECT line.id, line.employee_id, line.ppe_item_id, line.due_replace_date FROM ppe_items item
+		STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_item)
+			ON line.company_id = item.company_id AND line.ppe_item_id = item.id AND line.state = 'in_use'
+		WHERE item.company_id = ?`, companyID).Rows()
 	if err != nil {
 		return nil, err
 	}
 	defer rows.Close()
 	linesByEmployeeID := map[string][]LineInUse{}
 	for rows.Next() {
-		var employeeID string
+		var lineID, employeeID string
 		var line LineInUse
-		if err := rows.Scan(&employeeID, &line.PpeItemID, &line.DueReplaceDate, &line.IsDisputed); err != nil {
+		if err := rows.Scan(&lineID, &employeeID, &line.PpeItemID, &line.DueReplaceDate); err != nil {
 			return nil, err
 		}
+		line.IsDisputed = isDisputed[lineID]
 		linesByEmployeeID[employeeID] = append(linesByEmployeeID[employeeID], line)
 	}
 	return linesByEmployeeID, rows.Err()
