@@ -47,8 +47,16 @@ func (s *Server) CreateUser() *Client {
 // CreateCompany returns a new company with a new admin.
 func (s *Server) CreateCompany() *Company {
 	s.t.Helper()
-	admin := s.CreateUser()
-	created := Decode[apitypes.Company](admin.Post("/companies", NewCompanyInput()), http.StatusCreated)
+	input := NewCompanyInput()
+	return s.CreateCompanyFor(s.CreateUser(), input.Name, input.TimeZone)
+}
+
+// CreateCompanyFor returns a new company of admin.
+func (s *Server) CreateCompanyFor(admin *Client, name, timeZone string) *Company {
+	s.t.Helper()
+	input := NewCompanyInput()
+	input.Name, input.TimeZone = name, timeZone
+	created := Decode[apitypes.Company](admin.Post("/companies", input), http.StatusCreated)
 	return &Company{ID: created.ID, Path: "/companies/" + created.ID, UnitID: created.Units[0].ID, Admin: admin, server: s}
 }
 

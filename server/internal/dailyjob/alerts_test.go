@@ -3,16 +3,13 @@ package dailyjob_test
 import (
 	"net/http"
 	"slices"
-	"strings"
 	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"gearproof/server/internal/apitest"
-	"gearproof/server/internal/database"
 )
 
 type summary struct {
@@ -126,17 +123,7 @@ func TestAlertSummary_IsSentOnceByConcurrentRuns(t *testing.T) {
 func TestAlertSummary_IsSentAfterInterruptedRun(t *testing.T) {
 	f := newFixture(t)
 	f.setTime("2027-03-02T06:00:00-03:00")
-	failingJob := f.job
-	var err error
-	failingJob.DB, err = database.Open(apitest.GetDatabaseURL())
-	require.NoError(t, err)
-	defer database.Close(failingJob.DB)
-	require.NoError(t, failingJob.DB.Callback().Raw().Before("gorm:raw").Register("fail", func(db *gorm.DB) {
-		if strings.HasPrefix(db.Statement.SQL.String(), "INSERT INTO notifications") {
-			_ = db.AddError(assert.AnError)
-		}
-	}))
-	require.ErrorIs(t, failingJob.RunDue(t.Context()), assert.AnError)
+	require.ErrorIs(t, f.newFailingJob("INSERT INTO notifications").RunDue(t.Context()), assert.AnError)
 
 	f.runDueAt("2027-03-02T06:05:00-03:00")
 

@@ -1,5 +1,6 @@
-// Package dailyjob applies scheduled status changes, recomputes alerts and notifies staff of them,
-// once a day per company.
+// Package dailyjob applies scheduled status changes, recomputes alerts, notifies staff of them and
+// reminds employees of pending confirmations, once a day per company. It then queues one digest per
+// staff member.
 package dailyjob
 
 import (
@@ -7,6 +8,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -46,27 +48,24 @@ func (s *Service) RunScheduler(ctx context.Context) {
 	<-scheduler.Stop().Done()
 }
 
-// RunAll runs the job for every company that is not archived, whether or not it already ran today.
+// RunAll runs the job for every company that is not archived, whether or not it already ran today,
+// and queues the digests that were not sent today.
 func (s *Service) RunAll(ctx context.Context) error {
-	return s.forEachCompany(ctx, func(company model.Company) error { return s.runCompany(ctx, company.ID) })
+	err := s.forEachCompany(ctx, func(company model.Company) error { return s.runCompany(ctx, company.ID) })
+	return errors.Join(err, s.queueDigests(ctx, s.Clock.Now(), func(recipient) bool { return true }))
 }
 
 // RunDue runs the job for each company whose latest due run is neither completed nor claimed by
-// another replica.
+// another replica, and queues the digests that are due.
 func (s *Service) RunDue(ctx context.Context) error {
 	now := s.Clock.Now()
-	// No time zone puts a due date more than two days before the UTC date.
-	var completedRuns []model.DailyRun
-	err := s.DB.WithContext(ctx).Select("company_id", "local_date").
-		Where("local_date >= ? AND completed_at IS NOT NULL", civil.DateOf(now).AddDays(-2)).Find(&completedRuns).Error
+	isCompleted, err := s.loadCompletedRuns(ctx, now)
 	if err != nil {
-		return fmt.Errorf("read completed runs: %w", err)
+		return err
 	}
-	isCompleted := map[model.DailyRun]bool{}
-	for _, run := range completedRuns {
-		isCompleted[run] = true
-	}
-	return s.forEachCompany(ctx, func(company model.Company) error {
+	// A digest waits for the runs of other replicas, but not for a run that failed here.
+	foreignRuns := map[string]model.DailyRun{}
+	runErr := s.forEachCompany(ctx, func(company model.Company) error {
 		run := model.DailyRun{CompanyID: company.ID, LocalDate: company.GetToday(now)}
 		if now.In(company.GetLocation()).Hour() < startHour {
 			run.LocalDate = run.LocalDate.AddDays(-1)
@@ -74,8 +73,42 @@ func (s *Service) RunDue(ctx context.Context) error {
 		if isCompleted[run] || run.LocalDate.Before(company.GetToday(company.CreatedAt)) {
 			return nil
 		}
-		return s.claimAndRun(ctx, run)
+		isClaimed, err := s.claimRun(ctx, run)
+		if err != nil {
+			return err
+		}
+		if !isClaimed {
+			foreignRuns[company.ID] = run
+			return nil
+		}
+		return s.completeRun(ctx, run)
 	})
+	if isCompleted, err = s.loadCompletedRuns(ctx, now); err != nil {
+		return errors.Join(runErr, err)
+	}
+	isRunInProgress := func(membership staffMembership) bool {
+		run, isForeign := foreignRuns[membership.Company.ID]
+		return isForeign && !isCompleted[run]
+	}
+	return errors.Join(runErr, s.queueDigests(ctx, now, func(user recipient) bool {
+		return user.getLocalTime(now).Hour() >= startHour && !slices.ContainsFunc(user, isRunInProgress)
+	}))
+}
+
+// loadCompletedRuns returns the set of recent completed runs, with only CompanyID and LocalDate set.
+func (s *Service) loadCompletedRuns(ctx context.Context, now time.Time) (map[model.DailyRun]bool, error) {
+	// No time zone puts a due date more than two days before the UTC date.
+	var completedRuns []model.DailyRun
+	err := s.DB.WithContext(ctx).Select("company_id", "local_date").
+		Where("local_date >= ? AND completed_at IS NOT NULL", civil.DateOf(now).AddDays(-2)).Find(&completedRuns).Error
+	if err != nil {
+		return nil, fmt.Errorf("read completed runs: %w", err)
+	}
+	isCompleted := map[model.DailyRun]bool{}
+	for _, run := range completedRuns {
+		isCompleted[run] = true
+	}
+	return isCompleted, nil
 }
 
 // forEachCompany continues after a failure, so that one company cannot block the others.
@@ -93,7 +126,7 @@ func (s *Service) forEachCompany(ctx context.Context, callback func(model.Compan
 	return errors.Join(failures...)
 }
 
-func (s *Service) claimAndRun(ctx context.Context, run model.DailyRun) error {
+func (s *Service) claimRun(ctx context.Context, run model.DailyRun) (isClaimed bool, err error) {
 	db := s.DB.WithContext(ctx)
 	run.ClaimedAt = s.Clock.Now()
 	claim := db.Create(&run)
@@ -103,15 +136,16 @@ func (s *Service) claimAndRun(ctx context.Context, run model.DailyRun) error {
 			run.ClaimedAt, run.CompanyID, run.LocalDate, run.ClaimedAt.Add(-claimTimeout))
 	}
 	if claim.Error != nil {
-		return fmt.Errorf("claim run of %s: %w", run.LocalDate, claim.Error)
+		return false, fmt.Errorf("claim run of %s: %w", run.LocalDate, claim.Error)
 	}
-	if claim.RowsAffected == 0 {
-		return nil
-	}
+	return claim.RowsAffected > 0, nil
+}
+
+func (s *Service) completeRun(ctx context.Context, run model.DailyRun) error {
 	if err := s.runCompany(ctx, run.CompanyID); err != nil {
 		return err
 	}
-	err := db.Exec("UPDATE daily_runs SET completed_at = ? WHERE company_id = ? AND local_date = ?",
+	err := s.DB.WithContext(ctx).Exec("UPDATE daily_runs SET completed_at = ? WHERE company_id = ? AND local_date = ?",
 		s.Clock.Now(), run.CompanyID, run.LocalDate).Error
 	if err != nil {
 		return fmt.Errorf("complete run of %s: %w", run.LocalDate, err)
@@ -125,5 +159,10 @@ func (s *Service) runCompany(ctx context.Context, companyID string) error {
 	if err := employees.ApplyScheduledStatusChanges(ctx, companyID); err != nil {
 		return err
 	}
-	return auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, model.NewSystemActor(companyID), updateAlerts)
+	return auditlog.RunCompanyTransaction(ctx, s.DB, s.Clock, model.NewSystemActor(companyID), func(tx *auditlog.Transaction) error {
+		if err := updateAlerts(tx); err != nil {
+			return err
+		}
+		return recordEvents(tx)
+	})
 }

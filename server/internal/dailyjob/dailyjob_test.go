@@ -2,17 +2,20 @@ package dailyjob_test
 
 import (
 	"net/http"
+	"strings"
 	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"gearproof/server/internal/apitest"
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/civil"
 	"gearproof/server/internal/dailyjob"
+	"gearproof/server/internal/database"
 	"gearproof/server/internal/model"
 )
 
@@ -32,10 +35,40 @@ type fixture struct {
 	employeeID string
 }
 
-// newFixture is serial because the job processes every company in the database.
-func newFixture(t *testing.T) fixture {
+// newServer is serial, and archives its companies afterwards, because the job processes every
+// company in the database.
+func newServer(t *testing.T) *apitest.Server {
 	t.Helper()
 	server := apitest.NewSerialServer(t)
+	t.Cleanup(func() { assert.NoError(t, server.DB.Exec("UPDATE companies SET archived = TRUE").Error) })
+	return server
+}
+
+// newReplica returns a job with a connection pool of its own.
+func newReplica(t *testing.T, server *apitest.Server) *dailyjob.Service {
+	t.Helper()
+	db, err := database.Open(apitest.GetDatabaseURL())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, database.Close(db)) })
+	return &dailyjob.Service{DB: db, Clock: server.Clock}
+}
+
+// newFailingJob returns a job in which each statement that starts with sqlPrefix fails with assert.AnError.
+func (f fixture) newFailingJob(sqlPrefix string) *dailyjob.Service {
+	job := newReplica(f.t, f.server)
+	injectFailure := func(db *gorm.DB) {
+		if strings.HasPrefix(strings.ReplaceAll(db.Statement.SQL.String(), "`", ""), sqlPrefix) {
+			_ = db.AddError(assert.AnError)
+		}
+	}
+	require.NoError(f.t, job.DB.Callback().Raw().After("gorm:raw").Register("fail", injectFailure))
+	require.NoError(f.t, job.DB.Callback().Update().After("gorm:update").Register("fail", injectFailure))
+	return job
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Helper()
+	server := newServer(t)
 	company := server.CreateCompany()
 	employeeID := company.CreateEmployee("Maria").ID
 	company.CreateDelivery(employeeID, apitest.NewLineInput(company.CreateItem(object{"replaceIntervalDays": 31}).ID))

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"html/template"
 	netmail "net/mail"
-	"slices"
 	"strings"
 	"time"
 
@@ -32,6 +31,8 @@ type Message struct {
 	Data map[string]any
 	// Code is shown below the body when it is not empty.
 	Code string
+	// Sections follow the body.
+	Sections []Section
 	// ExpiresAt is when the message becomes useless and is deleted unsent.
 	ExpiresAt time.Time
 }
@@ -39,6 +40,7 @@ type Message struct {
 type content struct {
 	Locale                      apitypes.Locale
 	Subject, Body, Code, Footer string
+	Sections                    []Section
 }
 
 // NormalizeAddress returns text as a trimmed, lowercase address, or a 422 error at fieldPath.
@@ -58,19 +60,25 @@ func Enqueue(db *gorm.DB, now time.Time, message Message) error {
 		return i18n.Translate(message.Locale, "mail_"+message.Kind+"_"+part, message.Data)
 	}
 	texts := content{
-		Locale: message.Locale,
-		// A subject is one line, whatever the placeholder values contain.
-		Subject: strings.Join(strings.Fields(translatePart("subject")), " "),
-		Body:    translatePart("body"),
-		Code:    message.Code,
-		Footer:  translatePart("footer"),
+		Locale:   message.Locale,
+		Subject:  collapseWhitespace(translatePart("subject")),
+		Body:     translatePart("body"),
+		Code:     message.Code,
+		Sections: message.Sections,
+		Footer:   translatePart("footer"),
 	}
 	var htmlBody strings.Builder
 	if err := layout.Execute(&htmlBody, texts); err != nil {
 		return fmt.Errorf("render mail %s: %w", message.Kind, err)
 	}
-	paragraphs := slices.DeleteFunc([]string{texts.Body, texts.Code, texts.Footer, "Gearproof"},
-		func(paragraph string) bool { return paragraph == "" })
+	paragraphs := []string{texts.Body}
+	if texts.Code != "" {
+		paragraphs = append(paragraphs, texts.Code)
+	}
+	for _, section := range texts.Sections {
+		paragraphs = append(paragraphs, section.renderText())
+	}
+	paragraphs = append(paragraphs, texts.Footer, "Gearproof")
 
 	err := db.Create(&model.QueuedMail{
 		ID: model.NewID(), Recipient: message.Recipient, Subject: texts.Subject,
