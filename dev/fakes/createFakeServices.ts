@@ -1,5 +1,8 @@
 import type { AppServices } from '../../src/services/AppServices';
+import { FakeBarcodeScanner } from './FakeBarcodeScanner';
+import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeFileDownloader } from './FakeFileDownloader';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
@@ -19,6 +22,7 @@ export function createFakeServices() {
     keyValueStore: new FakeKeyValueStore(),
     locationProvider: new FakeLocationProvider(),
     signatureStore,
+    fileDownloader: new FakeFileDownloader(),
     fileUploader: signatureStore,
     deviceInfo: {
       getDeviceDescription: () => 'Test phone; Test OS 1; Gearproof 1.0.0',
@@ -31,6 +35,8 @@ export function createFakeServices() {
     pushGateway: new FakePushGateway(),
     shareService: new FakeShareService(),
     splashScreen: { hide: () => Promise.resolve() },
+    cameraPermission: new FakeCameraPermission(),
+    BarcodeScanner: FakeBarcodeScanner,
     DatePicker: FakeDatePicker,
   } satisfies AppServices;
 }

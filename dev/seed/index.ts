@@ -6,6 +6,7 @@ import { seedConfirmationScenarios } from './confirmationScenarios';
 import { SEED_TIME_ZONE } from './dates';
 import { seedCoverageScenarios, seedKits } from './kitScenarios';
 import { seedScenarios } from './scenarios';
+import { seedStatusScenarios } from './statusScenarios';
 import { adminLogin, technicianLogin } from './testLogins';
 import { seedWorkforce } from './workforce';
 
@@ -43,6 +44,10 @@ async function seedMetalworks(server: ServerAccess, admin: ApiClient): Promise<v
   const technicianScope = { ...seeded, companyApi: technician.forCompany(company.id) };
   await seedScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });
   await seedConfirmationScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') }, server);
+  await seedStatusScenarios(
+    { ...seeded, unit: getUnit(company, 'Plant 1') },
+    getUnit(company, 'Plant 2'),
+  );
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 1') }, 1200, 96);
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 2') }, 2001, 25);
   await seedCoverageScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
 import { BatchDeliveryScreen } from '../screens/batchDelivery/BatchDeliveryScreen';
+import { BadgeScanScreen } from '../screens/badges/BadgeScanScreen';
 import { PpeItemDetailScreen } from '../screens/catalog/PpeItemDetailScreen';
 import { PpeItemFormScreen } from '../screens/catalog/PpeItemFormScreen';
 import { CompanyFormScreen } from '../screens/companies/CompanyFormScreen';
@@ -17,10 +18,12 @@ import { EmployeePickerScreen } from '../screens/employees/EmployeePickerScreen'
 import { JobTitlePickerScreen } from '../screens/kits/JobTitlePickerScreen';
 import { KitScreen } from '../screens/kits/KitScreen';
 import { KitsScreen } from '../screens/kits/KitsScreen';
+import { ForecastScreen } from '../screens/forecast/ForecastScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { DeliveryDetailScreen } from '../screens/ppeFile/DeliveryDetailScreen';
 import { PpeFileScreen } from '../screens/ppeFile/PpeFileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { NotReturnedScreen } from '../screens/status/NotReturnedScreen';
 import { selectActiveScope, useAppSelector } from '../store';
 import { stackOptions } from './stackOptions';
 import { StaffTabs } from './StaffTabs';
@@ -44,6 +47,9 @@ export function StaffNavigator() {
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="DueLines" component={DueLinesScreen} />
           <Stack.Screen name="PendingDeliveries" component={PendingDeliveriesScreen} />
+          <Stack.Screen name="NotReturned" component={NotReturnedScreen} />
+          <Stack.Screen name="BadgeScan" component={BadgeScanScreen} />
+          <Stack.Screen name="Forecast" component={ForecastScreen} />
           <Stack.Screen name="EmployeePicker" component={EmployeePickerScreen} />
           <Stack.Screen name="EmployeeForm" component={EmployeeFormScreen} />
           <Stack.Screen name="PpeFile" component={PpeFileScreen} />

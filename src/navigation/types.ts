@@ -35,6 +35,10 @@ export type StaffStackParams = SharedStackParams & {
   Settings: undefined;
   DueLines: { filter: 'overdue' | 'dueWithin30Days' };
   PendingDeliveries: undefined;
+  Forecast: undefined;
+  NotReturned: undefined;
+  /** `destination` is the screen that opens for the scanned employee. */
+  BadgeScan: { destination: 'PpeFile' | 'DeliveryForm' };
   EmployeePicker: undefined;
   EmployeeForm: { employeeId?: string; failedEntryId?: string } | undefined;
   /** `linkDeliveryId` opens the confirmation link of that delivery. */

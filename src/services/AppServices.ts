@@ -1,5 +1,7 @@
+import type { BarcodeScanner, CameraPermission } from './BarcodeScanner';
 import type { DatePicker } from './DatePicker';
 import type { DeviceInfo } from './DeviceInfo';
+import type { FileDownloader } from './FileDownloader';
 import type { FileUploader } from './FileUploader';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocationProvider } from './LocationProvider';
@@ -18,11 +20,14 @@ export interface AppServices {
   keyValueStore: KeyValueStore;
   locationProvider: LocationProvider;
   signatureStore: SignatureStore;
+  fileDownloader: FileDownloader;
   fileUploader: FileUploader;
   deviceInfo: DeviceInfo;
   networkMonitor: NetworkMonitor;
   pushGateway: PushGateway;
   shareService: ShareService;
   splashScreen: SplashScreen;
+  cameraPermission: CameraPermission;
+  BarcodeScanner: BarcodeScanner;
   DatePicker: DatePicker;
 }

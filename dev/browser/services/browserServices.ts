@@ -4,7 +4,10 @@ import { version } from '../../../package.json';
 import type { AppServices } from '../../../src/services/AppServices';
 import { createPushGateway } from '../../../src/services/push/createPushGateway';
 import type { AuthTokens } from '../../../src/services/TokenStore';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
+import { browserCameraPermission } from './browserCameraPermission';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileDownloader } from './browserFileDownloader';
 import { browserLocationProvider } from './browserLocationProvider';
 import { browserShareService } from './browserShareService';
 import { browserFileUploader, browserSignatureStore } from './browserSignatureStore';
@@ -30,6 +33,7 @@ export const browserServices: AppServices = {
   },
   locationProvider: browserLocationProvider,
   signatureStore: browserSignatureStore,
+  fileDownloader: browserFileDownloader,
   fileUploader: browserFileUploader,
   deviceInfo: {
     getDeviceDescription: () => `Browser preview; Gearproof ${version}`,
@@ -51,5 +55,7 @@ export const browserServices: AppServices = {
   pushGateway: createPushGateway(API_BASE_URL, browserSystemNotifications),
   shareService: browserShareService,
   splashScreen: { hide: () => Promise.resolve() },
+  cameraPermission: browserCameraPermission,
+  BarcodeScanner: BrowserBarcodeScanner,
   DatePicker: BrowserDatePicker,
 };

@@ -16,7 +16,7 @@ interface HistoryListProps {
   timeZone: string;
   /** Scrolls with the list, above the first entry. */
   header?: ReactElement;
-  /** Called for deliveries and returns; the other kinds have no detail. */
+  /** Not called for a unit or job title change, which has no detail. */
   onEntryPress: (entry: HistoryEntry) => void;
   onRefresh: RefreshHandler;
 }
@@ -41,7 +41,7 @@ export function HistoryList({
           entry={entry}
           timeZone={timeZone}
           isLast={index === history.items.length - 1 && !history.hasMore}
-          onPress={entry.delivery || entry.ppeReturn ? () => onEntryPress(entry) : undefined}
+          onPress={entry.assignmentChange ? undefined : () => onEntryPress(entry)}
         />
       )}
       contentContainerStyle={styles.content}

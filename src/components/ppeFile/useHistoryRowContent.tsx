@@ -12,7 +12,8 @@ import type {
 } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
-import { Badge, type TimelineEntry } from '../ui';
+import { StatusChangeBadge } from '../status/StatusChangeBadge';
+import type { TimelineEntry } from '../ui';
 import { formatItemLabel } from './recordTexts';
 import { useConfirmationDetails } from './useConfirmationDetails';
 
@@ -27,7 +28,7 @@ export function useHistoryRowContent(
   timeZone: string,
 ): RowContent | undefined {
   const { t } = useTranslation('ppeFile');
-  const { t: translateShared } = useTranslation(['common', 'domain']);
+  const { t: translateShared } = useTranslation(['common', 'domain', 'deliveries']);
   const { formatDate, formatTimestampDate } = useFormatters();
   const listConfirmationDetails = useConfirmationDetails(timeZone);
 
@@ -43,7 +44,7 @@ export function useHistoryRowContent(
     ];
   }
 
-  function describeDeliveryLines({ lines }: Delivery): RowContent {
+  function describeDeliveryLines({ lines, confirmMethod }: Delivery): RowContent {
     const replacedReturns = lines.flatMap(line => line.replacedReturn ?? []);
     const isReplacement = replacedReturns.length === lines.length;
     const singleItem = (isReplacement ? replacedReturns : lines)[0];
@@ -53,6 +54,14 @@ export function useHistoryRowContent(
         : translateShared('itemCount', { count: lines.length });
     const items = formatItems(lines);
 
+    if (confirmMethod === 'prior_record') {
+      return {
+        icon: 'history',
+        tone: 'neutral',
+        title: translateShared('deliveries:priorRecord.historyTitle', { item }),
+        details: [lines.length > 1 ? items : null],
+      };
+    }
     if (isReplacement) {
       const reasons = new Set(
         replacedReturns.map(({ reason }) => translateShared(`domain:returnReason.${reason}`)),
@@ -86,7 +95,9 @@ export function useHistoryRowContent(
       details: [
         ...details,
         ...formatAuthorship(date, delivery.recordedAt, delivery.recordedBy),
-        delivery.lat === null ? t('locationNotCaptured') : null,
+        delivery.lat === null && delivery.confirmMethod !== 'prior_record'
+          ? t('locationNotCaptured')
+          : null,
         ...listConfirmationDetails(delivery),
       ],
     };
@@ -114,7 +125,7 @@ export function useHistoryRowContent(
         to: translateShared(`domain:employeeStatus.${change.to}`),
       }),
       voiding: change.voiding,
-      badge: change.state !== 'applied' && <Badge label={t(`mark.${change.state}`)} />,
+      badge: <StatusChangeBadge change={change} />,
       details: [
         change.reason,
         ...formatAuthorship(formatDate(change.effectiveDate), change.at, change.recordedBy),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ScanButton } from '../../components/badges/ScanButton';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { Avatar, TabHeader, Touchable } from '../../components/ui';
 import {
@@ -30,6 +31,10 @@ export function DashboardHeader() {
       onTitlePress={() => navigation.navigate('CompanyPicker')}
       action={
         <>
+          <ScanButton
+            variant="outlined"
+            onPress={() => navigation.navigate('BadgeScan', { destination: 'PpeFile' })}
+          />
           <InboxButton />
           {user && (
             <Touchable

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NotReturnedCard } from '../../components/status/NotReturnedRow';
 import { SnapshotBoundary } from '../../components/sync/SnapshotBoundary';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Banner, Button, Screen } from '../../components/ui';
@@ -53,6 +54,7 @@ export function DashboardScreen({ navigation }: StaffTabProps<'Home'>) {
           </View>
         )}
         <NeedsAttention />
+        <NotReturnedCard />
       </SnapshotBoundary>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { INVITE_EMAIL_INPUT_PROPS } from '../../components/employees/inviteEmail
 import { FormDateField, FormSelectField, FormTextField } from '../../components/form';
 import type { Unit } from '../../domain/types';
 import { selectActiveUnit, useAppSelector } from '../../store';
+import { BadgeCodeField } from './BadgeCodeField';
 import type { EmployeeFormOutput, EmployeeFormValues } from './employeeSchema';
 import { JobTitleSuggestions } from './JobTitleSuggestions';
 
@@ -80,6 +81,7 @@ export function EmployeeFields({ form, units, isNewEmployee }: EmployeeFieldsPro
         enterKeyHint="done"
       />
       <FormDateField control={control} name="hireDate" label={t('form.hireDate')} />
+      <BadgeCodeField form={form} />
       {isNewEmployee && (
         <FormTextField
           {...INVITE_EMAIL_INPUT_PROPS}

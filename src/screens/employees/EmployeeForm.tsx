@@ -55,6 +55,7 @@ export function EmployeeForm({ company, employee, failedInput, onSaved }: Employ
       unitId: initialValues?.unitId ?? defaultUnit?.id ?? '',
       phone: initialValues?.phone ? formatPhone(initialValues.phone, company.country) : '',
       hireDate: initialValues ? (initialValues.hireDate ?? '') : today,
+      badgeCode: initialValues?.badgeCode ?? '',
       inviteEmail: failedInput?.inviteEmail ?? '',
     },
   });

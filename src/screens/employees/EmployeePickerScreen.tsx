@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScanButton } from '../../components/badges/ScanButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Screen, ScreenHeader, SearchField } from '../../components/ui';
 import { useEmployeeSearch } from '../../hooks/useEmployeeSearch';
@@ -27,6 +28,11 @@ export function EmployeePickerScreen({ navigation }: StaffScreenProps<'EmployeeP
           placeholder={t('searchPlaceholder')}
           value={query}
           onChangeText={setQuery}
+          trailingAction={
+            <ScanButton
+              onPress={() => navigation.replace('BadgeScan', { destination: 'DeliveryForm' })}
+            />
+          }
         />
       }
     >

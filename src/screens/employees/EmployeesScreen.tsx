@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BatchSelectionButton } from '../../components/batchDelivery/BatchSelectionButton';
 import { BatchSelectionFooter } from '../../components/batchDelivery/BatchSelectionFooter';
 import { useBatchSelection } from '../../components/batchDelivery/useBatchSelection';
+import { ScanButton } from '../../components/badges/ScanButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Button, ChipGroup, Screen, SearchField, TabHeader } from '../../components/ui';
 import { getEmployeeTarget } from '../../domain/batchDelivery';
@@ -56,6 +57,11 @@ export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'
         placeholder={t('searchPlaceholder')}
         value={query}
         onChangeText={setQuery}
+        trailingAction={
+          <ScanButton
+            onPress={() => navigation.navigate('BadgeScan', { destination: 'PpeFile' })}
+          />
+        }
       />
       <ChipGroup
         layout="scroll"

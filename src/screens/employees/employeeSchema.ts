@@ -6,6 +6,7 @@ import { parsePhone } from '../../domain/phone';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_REGISTRATION_NO_LENGTH = 50;
+const MAX_BADGE_CODE_LENGTH = 200;
 
 /** The output's phone is E.164, or null for a blank input. `country` applies to national numbers. */
 export function createEmployeeSchema(t: TFunction<'employees'>, country: string) {
@@ -27,6 +28,11 @@ export function createEmployeeSchema(t: TFunction<'employees'>, country: string)
       .refine(text => text === '' || parsePhone(text, country) !== null, t('form.errors.phone'))
       .transform(text => parsePhone(text, country)),
     hireDate: z.iso.date(t('form.errors.hireDate')),
+    badgeCode: z
+      .string()
+      .trim()
+      .max(MAX_BADGE_CODE_LENGTH, t('form.errors.tooLong', { maxLength: MAX_BADGE_CODE_LENGTH }))
+      .transform(text => text || null),
     inviteEmail: z
       .string()
       .trim()

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HistoryList } from '../../components/ppeFile/HistoryList';
 import { ReturnDetailSheet } from '../../components/ppeFile/ReturnDetailSheet';
+import { StatusChangeDetailSheet } from '../../components/status/StatusChangeDetailSheet';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Screen, TabHeader } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -18,9 +19,9 @@ export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
   const { record, error, refetch } = useMyRecord();
   const timeline = useMyTimeline();
   const { onRefresh } = useRefresh();
-  const [returnId, setReturnId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
   const company = record?.company;
-  const ppeReturn = timeline.items.find(({ id }) => id === returnId)?.ppeReturn;
+  const { ppeReturn, statusChange } = timeline.items.find(({ id }) => id === selectedId) ?? {};
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
           onEntryPress={({ id, delivery }) =>
             delivery
               ? navigation.navigate('MyDelivery', { deliveryId: delivery.id })
-              : setReturnId(id)
+              : setSelectedId(id)
           }
           onRefresh={onRefresh}
         />
@@ -47,7 +48,14 @@ export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
         <ReturnDetailSheet
           ppeReturn={ppeReturn}
           timeZone={company.timeZone}
-          onClose={() => setReturnId(undefined)}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
+      {company && statusChange && (
+        <StatusChangeDetailSheet
+          change={statusChange}
+          timeZone={company.timeZone}
+          onClose={() => setSelectedId(undefined)}
         />
       )}
     </Screen>

@@ -16,6 +16,7 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { getOutstandingLines } from '../../domain/employeeSummary';
+import { findLatestAppliedChange } from '../../domain/statusChanges';
 import type { Company, PpeFile } from '../../domain/types';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectDueContext, useAppSelector } from '../../store';
@@ -25,6 +26,9 @@ import { EmployeeHeader } from './EmployeeHeader';
 import { LinesInUseSection } from './LinesInUseSection';
 import { MissingItemsSection } from './MissingItemsSection';
 import { ReturnRecordSheets } from './ReturnRecordSheets';
+import { ScheduledChangeBanner } from './status/ScheduledChangeBanner';
+import { StatusRecordSheets } from './status/StatusRecordSheets';
+import { StatusTile } from './status/StatusTile';
 import { useHistory } from './useHistory';
 
 export function PpeFileContent({ file, company }: { file: PpeFile; company: Company }) {
@@ -36,7 +40,7 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
   const history = useHistory(employeeId);
   const { onRefresh } = useRefresh();
   const { openReplacement, openReturn, lineActionSheets } = useLineActions();
-  /** The line or return whose sheet is open. */
+  /** The line, return or status change whose sheet is open. */
   const [selectedId, setSelectedId] = useState<string>();
 
   const lines = getOutstandingLines(file, dueContext);
@@ -84,8 +88,10 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
             disabled={lines.length === 0 || isTerminated}
             onPress={() => openReplacement({ employeeId })}
           />
+          <StatusTile file={file} />
         </ActionTileRow>
       )}
+      <ScheduledChangeBanner file={file} />
       {file.unconfirmedDeliveries.map(delivery => (
         <CardGroup key={delivery.id}>
           <UnconfirmedDeliveryRow employee={employee} delivery={delivery} heading="state" />
@@ -145,6 +151,15 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
           company={company}
           ppeReturn={selectedEntry.ppeReturn}
           unsentState={selectedEntry.unsentState}
+          onClose={closeSheet}
+        />
+      )}
+      {selectedEntry?.statusChange && (
+        <StatusRecordSheets
+          company={company}
+          employee={employee}
+          change={selectedEntry.statusChange}
+          isLatestApplied={selectedEntry.id === findLatestAppliedChange(history.items)?.id}
           onClose={closeSheet}
         />
       )}

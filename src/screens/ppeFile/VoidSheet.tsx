@@ -12,7 +12,7 @@ import { isOfflineError } from '../../store/api';
 const MAX_REASON_LENGTH = 2000;
 
 interface VoidSheetProps {
-  recordKind: 'delivery' | 'return';
+  recordKind: 'delivery' | 'return' | 'statusChange' | 'scheduledChange';
   /** Rejects with the request's error. */
   onVoid: (voidInput: VoidInput) => Promise<unknown>;
   onClose: () => void;
@@ -20,13 +20,15 @@ interface VoidSheetProps {
 
 /** Asks for the reason to void a record. It is open while it is mounted. */
 export function VoidSheet({ recordKind, onVoid, onClose }: VoidSheetProps) {
-  const { t } = useTranslation(['ppeFile', 'common']);
+  const { t } = useTranslation('ppeFile');
   const isOffline = useAppSelector(selectIsOffline);
+  // A scheduled change is cancelled, not voided, so it has its own wording.
+  const keyPrefix = recordKind === 'scheduledChange' ? 'void.scheduledChange' : 'void';
   const schema = z.object({
     reason: z
       .string()
       .trim()
-      .min(1, t('void.reasonRequired'))
+      .min(1, t(`${keyPrefix}.reasonRequired`))
       .max(MAX_REASON_LENGTH, t('void.reasonTooLong', { maxLength: MAX_REASON_LENGTH })),
   });
   const { control, formState, handleSubmit, setError } = useForm({
@@ -57,7 +59,7 @@ export function VoidSheet({ recordKind, onVoid, onClose }: VoidSheetProps) {
       footer={
         <>
           {isOffline && (
-            <Banner tone="warning" icon="cloud-off-outline" message={t('void.offline')} />
+            <Banner tone="warning" icon="cloud-off-outline" message={t(`${keyPrefix}.offline`)} />
           )}
           {!isOffline && requestErrorMessage ? (
             <Banner tone="danger" icon="alert-circle-outline" message={requestErrorMessage} />
@@ -71,7 +73,7 @@ export function VoidSheet({ recordKind, onVoid, onClose }: VoidSheetProps) {
           <Button
             variant="text"
             size="medium"
-            label={t('common:actions.cancel')}
+            label={t(`${keyPrefix}.dismiss`)}
             onPress={onClose}
           />
         </>

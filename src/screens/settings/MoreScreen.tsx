@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { NotReturnedRow } from '../../components/status/NotReturnedRow';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Avatar,
@@ -18,7 +19,7 @@ import { InvitationCodeRow } from './InvitationCodeRow';
 import { SyncQueueRow } from './SyncQueueRow';
 
 export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
-  const { t } = useTranslation(['settings', 'companies', 'common', 'kits']);
+  const { t } = useTranslation(['settings', 'companies', 'common', 'kits', 'forecast']);
   const company = useAppSelector(selectActiveCompany);
   const unit = useAppSelector(selectActiveUnit);
 
@@ -50,12 +51,21 @@ export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
             onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
           />
         )}
+        <NotReturnedRow />
         <ListRow
           leading={<IconTile icon="shield-account-outline" />}
           title={t('kits:title')}
           subtitle={t('kits:moreDetail')}
           showChevron
           onPress={() => navigation.navigate('Kits')}
+        />
+        <ListRow
+          testID="forecast-row"
+          leading={<IconTile icon="chart-bar" />}
+          title={t('forecast:title')}
+          subtitle={t('forecast:menuDetail')}
+          showChevron
+          onPress={() => navigation.navigate('Forecast')}
         />
         <InvitationCodeRow />
       </CardGroup>

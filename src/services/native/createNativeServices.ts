@@ -8,7 +8,10 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { createNativeSystemNotifications } from './createNativeSystemNotifications';
 import { IosDatePicker } from './IosDatePicker';
 import { keychainTokenStore } from './keychainTokenStore';
+import { NativeBarcodeScanner } from './NativeBarcodeScanner';
+import { nativeCameraPermission } from './nativeCameraPermission';
 import { nativeDeviceInfo } from './nativeDeviceInfo';
+import { nativeFileDownloader } from './nativeFileDownloader';
 import { nativeFileUploader } from './nativeFileUploader';
 import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor';
@@ -24,12 +27,15 @@ export function createNativeServices(serverUrl: string): AppServices {
     keyValueStore,
     locationProvider: nativeLocationProvider,
     signatureStore: nativeSignatureStore,
+    fileDownloader: nativeFileDownloader,
     fileUploader: nativeFileUploader,
     deviceInfo: nativeDeviceInfo,
     networkMonitor: nativeNetworkMonitor,
     shareService: nativeShareService,
     pushGateway: createPushGateway(apiBaseUrl, createNativeSystemNotifications(keyValueStore)),
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    cameraPermission: nativeCameraPermission,
+    BarcodeScanner: NativeBarcodeScanner,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
   };
 }

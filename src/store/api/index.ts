@@ -7,6 +7,7 @@ export {
   type OfflineError,
   type RequestError,
 } from './requestError';
+export { shareServerFile, type ServerFile } from './shareServerFile';
 
 // New deliveries, signatures, returns and employees have no hook: they are written through the sync queue.
 export const {
@@ -18,6 +19,8 @@ export const {
   useUpdateUnitMutation,
   useGetEmployeeQuery,
   useUpdateEmployeeMutation,
+  useCreateStatusChangeMutation,
+  useVoidStatusChangeMutation,
   useCreatePpeItemMutation,
   useUpdatePpeItemMutation,
   useCreateKitMutation,
@@ -37,4 +40,5 @@ export const {
   useConfirmDeliveryMutation,
   useDisputeDeliveryMutation,
   useMarkNotificationsReadMutation,
+  useGetForecastQuery,
 } = api;

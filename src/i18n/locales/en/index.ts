@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { batchDelivery } from './batchDelivery';
+import { badges } from './badges';
 import { catalog } from './catalog';
 import { common } from './common';
 import { companies } from './companies';
@@ -10,18 +11,21 @@ import { dashboard } from './dashboard';
 import { deliveries } from './deliveries';
 import { domain } from './domain';
 import { employees } from './employees';
+import { forecast } from './forecast';
 import { kits } from './kits';
 import { myPpe } from './myPpe';
 import { notifications } from './notifications';
 import { ppeFile } from './ppeFile';
 import { returns } from './returns';
 import { settings } from './settings';
+import { status } from './status';
 import { sync } from './sync';
 
 export const en = {
   alerts,
   auth,
   batchDelivery,
+  badges,
   catalog,
   common,
   companies,
@@ -31,11 +35,13 @@ export const en = {
   deliveries,
   domain,
   employees,
+  forecast,
   kits,
   myPpe,
   notifications,
   ppeFile,
   returns,
   settings,
+  status,
   sync,
 };

@@ -105,6 +105,7 @@ export const ppeFile = {
     reasonRequired: 'Say why this record is a mistake',
     reasonTooLong: 'Use at most {{maxLength, number}} characters',
     offline: 'Voiding needs a connection.',
+    dismiss: 'Cancel',
     delivery: {
       action: 'Void delivery',
       title: 'Void this delivery?',
@@ -120,6 +121,24 @@ export const ppeFile = {
         'It stays in the history, marked as voided, and the returned quantity is in use again. This cannot be undone.',
       placeholder: 'For example, wrong item',
       done: 'Return voided',
+    },
+    statusChange: {
+      action: 'Void status change',
+      title: 'Void this status change?',
+      effect:
+        'It stays in the history, marked as voided, and the employee goes back to the previous status. Returns already recorded stay. This cannot be undone.',
+      placeholder: 'For example, wrong employee',
+      done: 'Status change voided',
+    },
+    scheduledChange: {
+      action: 'Cancel the change',
+      title: 'Cancel the scheduled change?',
+      effect: 'The status stays as it is. The change remains in the history, marked as cancelled.',
+      placeholder: 'For example, the date moved',
+      done: 'Scheduled change cancelled',
+      reasonRequired: 'Say why it is cancelled',
+      offline: 'Cancelling needs a connection.',
+      dismiss: 'Keep it scheduled',
     },
   },
 };

@@ -107,6 +107,7 @@ export const ppeFile: typeof english = {
     reasonRequired: 'Informe por que este registro está errado',
     reasonTooLong: 'Use no máximo {{maxLength, number}} caracteres',
     offline: 'É preciso ter conexão para anular.',
+    dismiss: 'Cancelar',
     delivery: {
       action: 'Anular entrega',
       title: 'Anular esta entrega?',
@@ -122,6 +123,24 @@ export const ppeFile: typeof english = {
         'Ela continua no histórico, marcada como anulada, e a quantidade devolvida volta a ficar em uso. Não é possível desfazer.',
       placeholder: 'Por exemplo, item errado',
       done: 'Devolução anulada',
+    },
+    statusChange: {
+      action: 'Anular alteração',
+      title: 'Anular esta alteração de situação?',
+      effect:
+        'Ela continua no histórico, marcada como anulada, e o funcionário volta à situação anterior. As devoluções já registradas são mantidas. Não é possível desfazer.',
+      placeholder: 'Por exemplo, funcionário errado',
+      done: 'Alteração anulada',
+    },
+    scheduledChange: {
+      action: 'Cancelar alteração',
+      title: 'Cancelar a alteração agendada?',
+      effect: 'A situação não muda. A alteração continua no histórico, marcada como cancelada.',
+      placeholder: 'Por exemplo, a data mudou',
+      done: 'Alteração agendada cancelada',
+      reasonRequired: 'Informe o motivo do cancelamento',
+      offline: 'É preciso ter conexão para cancelar.',
+      dismiss: 'Manter o agendamento',
     },
   },
 };
