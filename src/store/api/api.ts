@@ -37,6 +37,7 @@ export const api = generatedApi
     endpoints: {
       getCompany: { providesTags: ['Company'], extraOptions: listCache },
       getAlertCounts: { providesTags: ['Alert'], extraOptions: listCache },
+      getForecast: { providesTags: ['Alert'], extraOptions: listCache },
       getEmployee: { providesTags: ['History'], extraOptions: historyCache },
       getDelivery: { providesTags: ['History'], extraOptions: historyCache },
       listJobTitles: { providesTags: ['JobTitle'], extraOptions: listCache },

@@ -77,10 +77,10 @@ export function startSession(user: User, tokens: AuthTokens): AppThunk<Promise<v
   };
 }
 
-/** Signs out at once, then deletes the tokens, the user, the snapshot and the notifications. Queue entries stay stored. */
+/** Signs out at once, then deletes the tokens, the user, the snapshot, the notifications and the downloads. Queue entries stay stored. */
 export function endSession(reason: { hasSessionExpired: boolean }): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
-    const { tokenStore, keyValueStore, pushGateway } = context.services;
+    const { tokenStore, keyValueStore, pushGateway, fileDownloader } = context.services;
     const stopping = context.session?.stop();
     context.session = null;
     dispatch(signedOut(reason));
@@ -93,6 +93,7 @@ export function endSession(reason: { hasSessionExpired: boolean }): AppThunk<Pro
         clearStoredSnapshot(keyValueStore).catch(console.warn),
         createNotificationStorage(keyValueStore).clearHandledIds().catch(console.warn),
         pushGateway.cancelNotifications().catch(console.warn),
+        fileDownloader.deleteDownloads().catch(console.warn),
       ]);
     });
     return context.sessionCleanup;
