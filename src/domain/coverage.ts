@@ -5,7 +5,7 @@ import {
   type EmployeeCoverage,
   type KitIndex,
 } from './kits';
-import type { CalendarDate, Employee, Kit, PpeFile } from './types';
+import type { CalendarDate, Employee, PpeFile } from './types';
 
 export interface CoverageRecord {
   employee: Employee;
@@ -14,25 +14,34 @@ export interface CoverageRecord {
 
 export type CoverageLists = Record<CoverageStatus, CoverageRecord[]>;
 
-/** Partitions the active employees of `files` by coverage status, keeping their order. */
-export function buildCoverageLists(
-  files: PpeFile[],
-  kitIndex: KitIndex,
-  today: CalendarDate,
-): CoverageLists {
-  const lists: CoverageLists = { equipped: [], unequipped: [], no_kit: [] };
-  // Unicode normalization is slow, so it runs once per distinct job title.
-  const kitsByJobTitle = new Map<string, Kit | undefined>();
-  for (const file of files) {
-    const { employee } = file;
-    if (employee.status !== 'active') {
-      continue;
+/**
+ * Returns a function that partitions the active employees of `files` by coverage status, keeping
+ * their order. It caches by file identity, so a save or a pull evaluates only the changed files.
+ */
+export function createCoverageClassifier(kitIndex: KitIndex, today: CalendarDate) {
+  const recordCache = new WeakMap<PpeFile, CoverageRecord>();
+
+  function getRecord(file: PpeFile): CoverageRecord {
+    let record = recordCache.get(file);
+    if (record === undefined) {
+      const { employee } = file;
+      record = {
+        employee,
+        coverage: getEmployeeCoverage(file, findKit(kitIndex, employee.jobTitle), today),
+      };
+      recordCache.set(file, record);
     }
-    if (!kitsByJobTitle.has(employee.jobTitle)) {
-      kitsByJobTitle.set(employee.jobTitle, findKit(kitIndex, employee.jobTitle));
-    }
-    const coverage = getEmployeeCoverage(file, kitsByJobTitle.get(employee.jobTitle), today);
-    lists[coverage.status].push({ employee, coverage });
+    return record;
   }
-  return lists;
+
+  return (files: PpeFile[]): CoverageLists => {
+    const lists: CoverageLists = { equipped: [], unequipped: [], no_kit: [] };
+    for (const file of files) {
+      if (file.employee.status === 'active') {
+        const record = getRecord(file);
+        lists[record.coverage.status].push(record);
+      }
+    }
+    return lists;
+  };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon, ListRow, Text, Touchable } from '../../components/ui';
+import { ListRow, Text } from '../../components/ui';
 import type { JobTitleOption } from '../../domain/jobTitles';
 
 interface JobTitleCheckRowProps {
@@ -15,32 +15,19 @@ export function JobTitleCheckRow({ option, kitId, checked, onChange }: JobTitleC
   const { t } = useTranslation('kits');
   const { name, employeeCount, kit } = option;
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={checked}
-      feedback="highlight"
-      onPress={() => onChange(!checked)}
-    >
-      <ListRow
-        title={name}
-        subtitle={
-          <>
-            {t('employeeCount', { count: employeeCount })}
-            {kit && kit.id !== kitId && (
-              <Text variant="secondary" color={checked ? 'warning' : 'textSecondary'}>
-                {` · ${t(checked ? 'picker.movesFrom' : 'picker.inKit', { name: kit.name })}`}
-              </Text>
-            )}
-          </>
-        }
-        trailing={
-          <Icon
-            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            size="lg"
-            color={checked ? 'primary' : 'textSecondary'}
-          />
-        }
-      />
-    </Touchable>
+    <ListRow
+      title={name}
+      subtitle={
+        <>
+          {t('employeeCount', { count: employeeCount })}
+          {kit && kit.id !== kitId && (
+            <Text variant="secondary" color={checked ? 'warning' : 'textSecondary'}>
+              {` · ${t(checked ? 'picker.movesFrom' : 'picker.inKit', { name: kit.name })}`}
+            </Text>
+          )}
+        </>
+      }
+      selection={{ checked, onToggle: () => onChange(!checked) }}
+    />
   );
 }

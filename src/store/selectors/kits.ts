@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { buildCoverageLists } from '../../domain/coverage';
+import { createCoverageClassifier } from '../../domain/coverage';
 import { createKitIndex, findKit } from '../../domain/kits';
 import type { Kit } from '../../domain/types';
 import type { RootState } from '../types';
@@ -22,8 +22,13 @@ export function selectEmployeeKit(state: RootState, employeeId: string) {
   return file && findKit(selectKitIndex(state), file.employee.jobTitle);
 }
 
+const selectCoverageClassifier = createSelector(
+  [selectKitIndex, selectToday],
+  createCoverageClassifier,
+);
+
 /** The dashboard's ring counts the lengths of these lists. */
 export const selectCoverageLists = createSelector(
-  [selectPpeFiles, selectKitIndex, selectToday],
-  buildCoverageLists,
+  [selectCoverageClassifier, selectPpeFiles],
+  (classifyFiles, files) => classifyFiles(files),
 );
