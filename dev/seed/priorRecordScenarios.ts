@@ -4,7 +4,7 @@ import { addEmployee, type SeedScope } from './workforce';
 /** Adds an electrician who already had boots and still lacks the rest of the kit. */
 export async function seedPriorRecordScenarios(scope: SeedScope): Promise<void> {
   const file = await addEmployee(scope, {
-    name: 'Renata Quintela',
+    name: 'Noemi Quintela',
     registrationNo: 1187,
     job: jobs.electrician,
   });

@@ -39,6 +39,8 @@ export interface DraftLineRowProps {
   /** Makes the stepper remove the line below the minimum quantity. */
   onRemove?: () => void;
   onPress: () => void;
+  /** True when `children` offer the sizes. The prompt then fits one line, so a choice moves nothing. */
+  hasSizeChoice?: boolean;
   /** A control under the row. */
   children?: ReactNode;
 }
@@ -92,7 +94,7 @@ export function DraftLineRow(props: DraftLineRowProps) {
             <Text variant="secondaryStrong" color="primary">
               {t('line.chooseSize')}
             </Text>
-            {details && ` · ${details}`}
+            {details && !props.hasSizeChoice && ` · ${details}`}
           </>
         ) : (
           details

@@ -14,7 +14,7 @@ import { spacing } from '../../styles';
 
 interface DeliveryFormLineProps extends Omit<
   DraftLineRowProps,
-  'employeeId' | 'onQuantityChange' | 'children'
+  'employeeId' | 'hasSizeChoice' | 'onQuantityChange' | 'children'
 > {
   file: PpeFile;
   /** Shows the sizes under the row when the employee has no last size of the item. */
@@ -41,6 +41,7 @@ export function DeliveryFormLine(props: DeliveryFormLineProps) {
     <DraftLineRow
       {...rowProps}
       employeeId={file.employee.id}
+      hasSizeChoice={hasSizeChoice}
       onQuantityChange={quantity => onChange({ quantity })}
     >
       {(hasSizeChoice || lineInUse) && (
