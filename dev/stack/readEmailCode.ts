@@ -1,15 +1,8 @@
+import { listInboxMessages } from './listInboxMessages';
 import { pollUntilDefined } from './pollUntilDefined';
 
 const EMAIL_TIMEOUT_MS = 30_000;
 const CODE_PATTERN = /\b\d{6}\b/;
-
-/** The fields of MailDev's REST API that are used here. */
-interface InboxMessage {
-  id: string;
-  read: boolean;
-  text: string;
-  to: { address: string }[];
-}
 
 /**
  * Waits for an unread message to `email` and returns the code in it. The message is marked as read,
@@ -17,10 +10,7 @@ interface InboxMessage {
  */
 export async function readEmailCode(inboxUrl: string, email: string): Promise<string> {
   const message = await pollUntilDefined(`a message to ${email}`, EMAIL_TIMEOUT_MS, async () => {
-    const messages: InboxMessage[] = await (await fetch(`${inboxUrl}/email`)).json();
-    return messages.findLast(
-      ({ read, to }) => !read && to.some(({ address }) => address === email.toLowerCase()),
-    );
+    return (await listInboxMessages(inboxUrl, email)).findLast(({ read }) => !read);
   });
   // MailDev marks a message as read when it is requested by id.
   await fetch(`${inboxUrl}/email/${message.id}`);

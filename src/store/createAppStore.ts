@@ -8,6 +8,7 @@ import { createRootReducer } from './rootReducer';
 import { restoreSession } from './session/authThunks';
 import { employeeScopeSelected, scopeSelected } from './slices/activeScope';
 import { connectionChanged } from './slices/connection';
+import { languageSelected } from './slices/preferences';
 import type { StoreContext } from './types';
 
 /**
@@ -25,7 +26,7 @@ export function createAppStore(services: AppServices) {
 
   const listener = createListenerMiddleware();
   listener.startListening({
-    matcher: isAnyOf(scopeSelected, employeeScopeSelected),
+    matcher: isAnyOf(scopeSelected, employeeScopeSelected, languageSelected),
     effect: () => context.session?.syncEngine.synchronize(),
   });
   listener.startListening({

@@ -15,6 +15,7 @@ import type { StaffScreenProps } from '../../navigation/types';
 import { selectActiveCompany, selectCanAdminister, useAppSelector } from '../../store';
 import { AccountCard } from './AccountCard';
 import { DeviceSettings } from './DeviceSettings';
+import { DigestSwitch } from './DigestSwitch';
 import { LeadDaysSheet } from './LeadDaysSheet';
 
 export function SettingsScreen({ navigation }: StaffScreenProps<'Settings'>) {
@@ -45,6 +46,7 @@ export function SettingsScreen({ navigation }: StaffScreenProps<'Settings'>) {
               showChevron={canAdminister}
               onPress={canAdminister ? () => setIsLeadDaysSheetVisible(true) : undefined}
             />
+            <DigestSwitch />
           </CardGroup>
           {isLeadDaysSheetVisible && (
             <LeadDaysSheet company={company} onClose={() => setIsLeadDaysSheetVisible(false)} />

@@ -38,6 +38,7 @@ export class FakeApiServer {
   private readonly files = new Map<string, { file: PpeFile; sequence: number }>();
   private sequence = 0;
   private tokenVersion = 1;
+  private locale = 'en';
 
   constructor() {
     this.putFile(buildPpeFile({}, { linesInUse: [buildLine()] }));
@@ -84,7 +85,8 @@ export class FakeApiServer {
     }
     switch (resource) {
       case 'me':
-        return Response.json({ id: userId, name: userId });
+        this.locale = body?.locale ?? this.locale;
+        return Response.json({ id: userId, name: userId, locale: this.locale });
       case 'snapshot':
         return Response.json(this.createPage(url.searchParams));
       case 'deliveries':

@@ -1,13 +1,10 @@
-import { shallowEqual } from 'react-redux';
-
 import { getBackoffDelay } from '../../utils/getBackoffDelay';
 import { api } from '../api/api';
 import { TAG_TYPES } from '../api/baseApi';
-import { isApiError, isOfflineError, isRefusal, OFFLINE_ERROR } from '../api/requestError';
+import { isApiError, isOfflineError, isRefusal } from '../api/requestError';
 import { selectActiveScope } from '../selectors/scope';
-import { userLoaded } from '../slices/auth';
+import { reloadUser, synchronizeLocale } from '../session/userThunks';
 import { syncFailed } from '../slices/snapshot';
-import { createUserStorage } from '../storage/userStorage';
 import type { AppDispatch } from '../types';
 import { createDateTimer } from './dateTimer';
 import { pullSnapshot } from './pullSnapshot';
@@ -30,19 +27,6 @@ export interface SyncEngine {
   saveSyncTimes(): void;
   /** Call after aborting the context's signal. Resolves when the current pass has ended. */
   stop(): Promise<void>;
-}
-
-async function reloadUser({ dispatch, getState, services }: SyncContext): Promise<void> {
-  const request = api.endpoints.getCurrentUser.initiate(undefined, { track: false });
-  const user = await dispatch(request).unwrap();
-  const currentUser = getState().auth.user;
-  if (user?.id !== currentUser?.id) {
-    throw OFFLINE_ERROR;
-  }
-  if (!shallowEqual(user, currentUser)) {
-    dispatch(userLoaded(user));
-    await createUserStorage(services.keyValueStore).saveUser(user);
-  }
 }
 
 export function createSyncEngine(sessionContext: SyncContext): SyncEngine {
@@ -78,10 +62,11 @@ export function createSyncEngine(sessionContext: SyncContext): SyncEngine {
     }
     // Without a scope, this request is also the probe that ends the offline state.
     if (isUserStale || scope === null) {
-      await reloadUser(context);
+      await dispatch(reloadUser());
       isUserStale = false;
     }
     await refreshEmployeeScope(context);
+    await dispatch(synchronizeLocale());
   }
 
   async function runPass(): Promise<void> {

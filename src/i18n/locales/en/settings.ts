@@ -27,6 +27,10 @@ export const settings = {
     field: 'Days in advance',
     saved: 'Lead days saved',
   },
+  digest: {
+    title: 'Daily e-mail summary',
+    description: 'One e-mail for all your companies, only when there is news',
+  },
   days: {
     suffix: 'days',
     presets: 'Common values for {{label}}',

@@ -29,6 +29,10 @@ export const settings: typeof english = {
     field: 'Dias de antecedência',
     saved: 'Antecedência salva',
   },
+  digest: {
+    title: 'Resumo diário por e-mail',
+    description: 'Um e-mail para todas as suas empresas, só quando há novidades',
+  },
   days: {
     suffix: 'dias',
     presets: 'Valores comuns para {{label}}',
