@@ -5,6 +5,7 @@ import { seedCatalog } from './catalog';
 import { seedConfirmationScenarios } from './confirmationScenarios';
 import { SEED_TIME_ZONE } from './dates';
 import { seedCoverageScenarios, seedKits } from './kitScenarios';
+import { seedPriorRecordScenarios } from './priorRecordScenarios';
 import { seedScenarios } from './scenarios';
 import { seedStatusScenarios } from './statusScenarios';
 import { adminLogin, technicianLogin } from './testLogins';
@@ -48,6 +49,7 @@ async function seedMetalworks(server: ServerAccess, admin: ApiClient): Promise<v
     { ...seeded, unit: getUnit(company, 'Plant 1') },
     getUnit(company, 'Plant 2'),
   );
+  await seedPriorRecordScenarios({ ...technicianScope, unit: getUnit(company, 'Plant 1') });
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 1') }, 1200, 96);
   await seedWorkforce({ ...technicianScope, unit: getUnit(company, 'Plant 2') }, 2001, 25);
   await seedCoverageScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });
