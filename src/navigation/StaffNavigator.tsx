@@ -7,7 +7,7 @@ import { PpeItemDetailScreen } from '../screens/catalog/PpeItemDetailScreen';
 import { PpeItemFormScreen } from '../screens/catalog/PpeItemFormScreen';
 import { CompanyFormScreen } from '../screens/companies/CompanyFormScreen';
 import { CompanyPickerScreen } from '../screens/companies/CompanyPickerScreen';
-import { CoverageScreen } from '../screens/coverage/CoverageScreen';
+import { CoverageScreen } from '../screens/dashboard/CoverageScreen';
 import { DueLinesScreen } from '../screens/dashboard/DueLinesScreen';
 import { PendingDeliveriesScreen } from '../screens/dashboard/PendingDeliveriesScreen';
 import { DeliveryFormScreen } from '../screens/deliveries/DeliveryFormScreen';
