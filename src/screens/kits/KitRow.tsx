@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, ListRow, Text } from '../../components/ui';
+import { CATEGORY_ICONS } from '../../components/ppe/categoryIcons';
+import { Icon, IconTile, ListRow, Text } from '../../components/ui';
 import type { Kit } from '../../domain/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectPpeItemsById, useAppSelector } from '../../store';
+import { spacing } from '../../styles';
 
 interface KitRowProps {
   kit: Kit;
@@ -14,10 +16,10 @@ interface KitRowProps {
 }
 
 export function KitRow({ kit, employeeCount, onPress }: KitRowProps) {
-  const { t } = useTranslation('kits');
+  const { t } = useTranslation(['kits', 'common']);
   const { formatNumber } = useFormatters();
   const itemsById = useAppSelector(selectPpeItemsById);
-  const itemNames = kit.entries.flatMap(entry => itemsById.get(entry.ppeItemId)?.name ?? []);
+  const categories = kit.entries.flatMap(entry => itemsById.get(entry.ppeItemId)?.category ?? []);
   const isEmpty = kit.entries.length === 0;
 
   return (
@@ -45,11 +47,19 @@ export function KitRow({ kit, employeeCount, onPress }: KitRowProps) {
       }
       onPress={onPress}
     >
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {isEmpty ? t('noPpe.title') : itemNames.join(' · ')}
-      </Text>
+      <View style={styles.items}>
+        {[...new Set(categories)].map(category => (
+          <Icon key={category} name={CATEGORY_ICONS[category]} size="sm" color="primary" />
+        ))}
+        <Text variant="caption" color="textSecondary">
+          {isEmpty ? t('noPpe.title') : t('common:itemCount', { count: kit.entries.length })}
+        </Text>
+      </View>
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ headcount: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  headcount: { alignItems: 'flex-end' },
+  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

@@ -66,7 +66,7 @@ export const kits = {
   entries: {
     title: 'Required PPE',
     add: 'Add items',
-    hint: 'Tap an item to accept alternatives or change its interval.',
+    hint: 'Tap an item to set its alternatives and interval.',
   },
   entry: {
     interval_one: 'Every day',
