@@ -103,6 +103,27 @@ test.describe('with two employees who are due different items', () => {
     await expect(getButton(page, 'Continue signing')).toBeVisible();
   });
 
+  test('a failed write keeps the signature for another attempt', async ({ page }) => {
+    await getButton(page, 'I am Ana').tap();
+    await drawSignature(page);
+    await page.evaluate(`{
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (value, key) {
+        if (String(value).includes('signatureFileName')) {
+          IDBObjectStore.prototype.put = put;
+          throw new DOMException('Storage is full', 'QuotaExceededError');
+        }
+        return put.call(this, value, key);
+      };
+    }`);
+    await getButton(page, 'Confirm delivery').tap();
+    await expect(page.getByTestId('toast')).toBeVisible();
+    await expect(getText(page, 'Ana, please sign below')).toBeVisible();
+
+    await getButton(page, 'Confirm delivery').tap();
+    await expect(getText(page, 'Pass the phone to Bruno Lima')).toBeVisible();
+  });
+
   test('the next employee gets a blank signature pad', async ({ page }) => {
     await signAsEmployee(page, 'Ana Souza');
     await getButton(page, 'I am Bruno').tap();

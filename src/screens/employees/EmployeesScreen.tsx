@@ -6,19 +6,20 @@ import { BatchSelectionFooter } from '../../components/batchDelivery/BatchSelect
 import { useBatchSelection } from '../../components/batchDelivery/useBatchSelection';
 import { ScanButton } from '../../components/badges/ScanButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Button, ChipGroup, Screen, SearchField, TabHeader } from '../../components/ui';
+import { Button, ChipGroup, IconButton, Screen, SearchField, TabHeader } from '../../components/ui';
 import { getEmployeeTarget } from '../../domain/batchDelivery';
 import { countEmployeesByStatus, type StatusFilter } from '../../domain/employeeRoster';
 import { useEmployeeSearch } from '../../hooks/useEmployeeSearch';
 import type { StaffTabProps } from '../../navigation/types';
 import { selectEmployeeCounts, selectIsCompanyArchived, useAppSelector } from '../../store';
+import { useIsCompactLayout } from '../../styles';
 import { EmployeeList } from './EmployeeList';
 import { EmployeeListEmptyState } from './EmployeeListEmptyState';
 
 const STATUS_FILTERS: StatusFilter[] = ['active', 'on_leave', 'terminated', 'all'];
 
 export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'>) {
-  const { t } = useTranslation(['employees', 'common']);
+  const { t } = useTranslation('employees');
   const hasEmployees = useAppSelector(selectEmployeeCounts).all > 0;
   const isArchived = useAppSelector(selectIsCompanyArchived);
   const [query, setQuery] = useState('');
@@ -42,13 +43,15 @@ export function EmployeesScreen({ navigation, route }: StaffTabProps<'Employees'
     useMemo(() => files.flatMap(file => getEmployeeTarget(file.employee) ?? []), [files]),
   );
 
-  const addButton = (
-    <Button
-      size="small"
-      icon="plus"
-      label={t('common:actions.add')}
-      onPress={() => navigation.navigate('EmployeeForm')}
-    />
+  const addProps = {
+    icon: 'plus',
+    label: t('addAction'),
+    onPress: () => navigation.navigate('EmployeeForm'),
+  } as const;
+  const addButton = useIsCompactLayout() ? (
+    <IconButton variant="tinted" {...addProps} />
+  ) : (
+    <Button size="small" {...addProps} />
   );
   const toolbar = (
     <>

@@ -1,6 +1,7 @@
 export const employees = {
   title: 'Employees',
   addEmployee: 'Add employee',
+  addAction: 'Add',
   searchPlaceholder: 'Name or registration number',
   statusFilter: 'Status',
   filterWithCount: '{{label}} {{total, number}}',

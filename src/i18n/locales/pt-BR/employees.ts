@@ -3,6 +3,7 @@ import type { employees as english } from '../en/employees';
 export const employees: typeof english = {
   title: 'Funcionários',
   addEmployee: 'Novo funcionário',
+  addAction: 'Novo',
   searchPlaceholder: 'Nome ou matrícula',
   statusFilter: 'Situação',
   filterWithCount: '{{label}} {{total, number}}',
