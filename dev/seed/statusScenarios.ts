@@ -14,7 +14,7 @@ export function updateEmployee(
 
 async function seedScheduledLeave(scope: SeedScope): Promise<void> {
   const job = jobs.welder;
-  const file = await addEmployee(scope, { name: 'Renata Furtado', registrationNo: 1161, job });
+  const file = await addEmployee(scope, { name: 'Renata Furtado', registrationNo: 1141, job });
   await updateEmployee(scope.companyApi, file.employee, { badgeCode: 'ACME-7F31' });
   await recordRoutine(file, job, -20);
   await file.changeStatus(14, 'on_leave', 'Parental leave');
@@ -22,7 +22,7 @@ async function seedScheduledLeave(scope: SeedScope): Promise<void> {
 
 async function seedRehire(scope: SeedScope): Promise<void> {
   const job = jobs.machinist;
-  const file = await addEmployee(scope, { name: 'Wagner Tavares', registrationNo: 1162, job });
+  const file = await addEmployee(scope, { name: 'Wagner Tavares', registrationNo: 1142, job });
   await updateEmployee(scope.companyApi, file.employee, { badgeCode: 'ACME-2C84' });
   await file.changeStatus(-200, 'terminated', 'End of contract');
   await file.changeStatus(-10, 'active', 'New contract');
@@ -30,7 +30,7 @@ async function seedRehire(scope: SeedScope): Promise<void> {
 }
 
 async function seedTransfer(scope: SeedScope, previousUnit: Unit): Promise<void> {
-  const details = { name: 'Sílvia Prado', registrationNo: 1163, job: jobs.machinist };
+  const details = { name: 'Sílvia Prado', registrationNo: 1143, job: jobs.machinist };
   const file = await addEmployee({ ...scope, unit: previousUnit }, details);
   await updateEmployee(scope.companyApi, file.employee, {
     unitId: scope.unit.id,
