@@ -45,7 +45,7 @@ func TestRegister_SignsInWithNormalizedAddress(t *testing.T) {
 	tokens := apitest.Decode[apitypes.TokenPair](client.Post("/auth/register", input), http.StatusCreated)
 
 	user := apitest.Decode[apitypes.User](getCurrentUser(server, tokens.AccessToken), http.StatusOK)
-	assert.Equal(t, apitypes.User{ID: user.ID, Email: expectedEmail, Name: "João Silva", Locale: "en", CanCreateCompany: true}, user)
+	assert.Equal(t, apitypes.User{ID: user.ID, Email: expectedEmail, Name: "João Silva", Locale: "en", IsDigestEnabled: true, CanCreateCompany: true}, user)
 }
 
 func TestRegister_CodeWorksOnce(t *testing.T) {

@@ -76,7 +76,7 @@ Replacements now overdue: 4
   - Worker 4: Boots, was due 4 Mar 2027
   and 1 more
 Problems reported: 1
-  - Bruno: Reported a problem with a delivery on 5 Mar 2027
+  - Bruno: Reported on 5 Mar 2027
 Certificates expired: 1
   - Mask: Certificate 12345 expired 7 Mar 2027
 Replacements due soon: 1

@@ -1,9 +1,11 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../styles';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 export interface SwitchRowProps {
+  leading?: ReactElement;
   label: string;
   description?: string;
   value: boolean;
@@ -12,7 +14,14 @@ export interface SwitchRowProps {
 }
 
 /** A row of a CardGroup with the platform's switch. */
-export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({
+  leading,
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -27,6 +36,7 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
       {/* The whole row is the control; the Switch only displays the value. */}
       <View aria-hidden style={styles.content}>
         <ListRow
+          leading={leading}
           title={label}
           subtitle={description}
           trailing={

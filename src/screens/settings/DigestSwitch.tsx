@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '../../components/form';
-import { SwitchRow } from '../../components/ui';
+import { IconTile, SwitchRow } from '../../components/ui';
 import { selectCurrentUser, updateUser, useAppDispatch, useAppSelector } from '../../store';
 
 /** Shows the new value while it is saved, and the stored one again after a failure. */
@@ -20,6 +20,7 @@ export function DigestSwitch() {
 
   return (
     <SwitchRow
+      leading={<IconTile icon="email-outline" />}
       label={t('digest.title')}
       description={t('digest.description')}
       value={pendingValue ?? user?.isDigestEnabled ?? true}
