@@ -88,6 +88,13 @@ export function ForecastScreen({ navigation }: StaffScreenProps<'Forecast'>) {
 
   const header = forecast && summary && items.length > 0 && (
     <>
+      {forecast.date < today && (
+        <Banner
+          tone="warning"
+          icon="history"
+          message={t('calculatedOn', { date: formatShortDate(forecast.date, today) })}
+        />
+      )}
       <ForecastTotal
         demand={summary.demand}
         overline={joinDetails(

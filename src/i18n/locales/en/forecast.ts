@@ -17,8 +17,8 @@ export const forecast = {
   legend: { overdue: 'Overdue', due: 'Due', kitGap: 'Missing from kits' },
   chartTitle: 'Most needed',
   listTitle: 'By item and size',
-  sizeQuantity: '{{size}} × {{quantity, number}}',
-  unknownSize: 'Size unknown',
+  sizeQuantity: 'Size {{size}} × {{quantity, number}}',
+  unknownSize: 'unknown',
   method:
     'PPE in use counts each time it would fall due if replaced on time: 30-day gloves count three times in 90 days. Overdue PPE is taken as replaced today. PPE missing from kits counts once.',
   share: 'Share spreadsheet',
@@ -30,5 +30,6 @@ export const forecast = {
   },
   loadFailed: 'The forecast could not be loaded',
   notCached: 'Open it once with a connection and it stays available offline.',
+  calculatedOn: 'Calculated on {{date}}',
   refreshFailed: 'The forecast could not be updated.',
 };

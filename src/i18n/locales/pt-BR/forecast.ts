@@ -19,8 +19,8 @@ export const forecast: typeof english = {
   legend: { overdue: 'Vencidas', due: 'A vencer', kitGap: 'Em falta nos kits' },
   chartTitle: 'Maior demanda',
   listTitle: 'Por item e tamanho',
-  sizeQuantity: '{{size}} × {{quantity, number}}',
-  unknownSize: 'Tamanho não informado',
+  sizeQuantity: 'Tam. {{size}} × {{quantity, number}}',
+  unknownSize: 'não informado',
   method:
     'O EPI em uso conta a cada vez que venceria se trocado no prazo: uma luva de 30 dias conta três vezes em 90 dias. O EPI vencido é considerado trocado hoje. O que falta nos kits conta uma vez.',
   share: 'Compartilhar planilha',
@@ -32,5 +32,6 @@ export const forecast: typeof english = {
   },
   loadFailed: 'Não foi possível carregar a previsão',
   notCached: 'Abra-a uma vez com conexão e ela fica disponível offline.',
+  calculatedOn: 'Calculada em {{date}}',
   refreshFailed: 'Não foi possível atualizar a previsão.',
 };
