@@ -1,6 +1,6 @@
 export const badges = {
   scan: 'Scan badge',
-  instruction: 'Point the camera at the badge’s barcode or QR code.',
+  instruction: 'Aim at the barcode or QR code.',
   torchOn: 'Turn on flashlight',
   torchOff: 'Turn off flashlight',
   searchByName: 'Search by name',

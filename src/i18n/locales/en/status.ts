@@ -60,7 +60,7 @@ export const status = {
   },
   returns: {
     title: 'Return PPE',
-    instruction: 'Uncheck what {{name}} has not handed back.',
+    instruction: '{{name}} is terminated. Uncheck what was not handed back.',
     include: 'Return {{item}}',
     conditionOf: 'Condition of {{item}}',
     lost: 'Lost',

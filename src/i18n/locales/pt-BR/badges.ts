@@ -2,7 +2,7 @@ import type { badges as english } from '../en/badges';
 
 export const badges: typeof english = {
   scan: 'Ler crachá',
-  instruction: 'Aponte a câmera para o código de barras ou QR code do crachá.',
+  instruction: 'Aponte para o código de barras ou QR.',
   torchOn: 'Ligar lanterna',
   torchOff: 'Desligar lanterna',
   searchByName: 'Buscar pelo nome',

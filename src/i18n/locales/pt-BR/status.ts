@@ -62,7 +62,7 @@ export const status: typeof english = {
   },
   returns: {
     title: 'Devolução de EPI',
-    instruction: 'Desmarque o que {{name}} não devolveu.',
+    instruction: 'Desligamento registrado. Desmarque o que {{name}} não devolveu.',
     include: 'Devolver {{item}}',
     conditionOf: 'Estado de {{item}}',
     lost: 'Perdido',

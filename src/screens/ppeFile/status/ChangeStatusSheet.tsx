@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField, FormTextField } from '../../../components/form';
 import { Banner, Button, ChipGroup, SegmentedControl, Sheet } from '../../../components/ui';
 import { getTransitionKind, TARGET_STATUSES } from '../../../domain/statusChanges';
-import type { EmployeeStatus, PpeFile, StatusChange } from '../../../domain/types';
+import type { EmployeeStatus, PpeFile } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectIsOffline, selectToday, useAppSelector } from '../../../store';
 import { joinDetails } from '../../../utils/joinDetails';
-import { useStatusForm } from './useStatusForm';
+import { useStatusForm, type StatusSavedHandler } from './useStatusForm';
 
 const REASON_KEYS = {
   leave: ['medicalLeave', 'workAccident', 'parentalLeave', 'vacation'],
@@ -21,7 +21,7 @@ const REASON_KEYS = {
 interface ChangeStatusSheetProps {
   file: PpeFile;
   returnableLineCount: number;
-  onSaved: (change: StatusChange) => void;
+  onSaved: StatusSavedHandler;
   onClose: () => void;
 }
 

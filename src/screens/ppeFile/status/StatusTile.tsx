@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionTile } from '../../../components/ui';
+import { ActionTile, showToast } from '../../../components/ui';
 import { getReturnableLines } from '../../../domain/employeeSummary';
 import type { PpeFile, StatusChange } from '../../../domain/types';
 import { selectDueContext, useAppSelector } from '../../../store';
@@ -16,9 +16,14 @@ export function StatusTile({ file }: { file: PpeFile }) {
   const returnableLines = getReturnableLines(file, dueContext);
   const closeSheet = () => setStep(undefined);
 
-  function finishStatusChange({ to, state }: StatusChange) {
-    const isTerminated = to === 'terminated' && state === 'applied';
-    setStep(isTerminated && returnableLines.length > 0 ? 'returns' : undefined);
+  function finishStatusChange({ to, state }: StatusChange, message: string) {
+    if (to === 'terminated' && state === 'applied' && returnableLines.length > 0) {
+      // The next sheet states the result, because a toast would cover its button.
+      setStep('returns');
+    } else {
+      showToast({ tone: 'success', message });
+      closeSheet();
+    }
   }
 
   return (

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { showFormError } from '../../../components/form';
-import { showToast } from '../../../components/ui';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { getTransitionKind, TARGET_STATUSES } from '../../../domain/statusChanges';
 import type { Employee, StatusChange, StatusChangeInput } from '../../../domain/types';
@@ -14,7 +13,10 @@ import { selectToday, useAppSelector } from '../../../store';
 import { useCreateStatusChangeMutation } from '../../../store/api';
 import { getFirstName } from '../../../utils/getFirstName';
 
-export function useStatusForm(employee: Employee, onSaved: (change: StatusChange) => void) {
+/** `message` is the user's sentence for the saved `change`. */
+export type StatusSavedHandler = (change: StatusChange, message: string) => void;
+
+export function useStatusForm(employee: Employee, onSaved: StatusSavedHandler) {
   const { t } = useTranslation(['status', 'ppeFile']);
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
@@ -57,8 +59,7 @@ export function useStatusForm(employee: Employee, onSaved: (change: StatusChange
         statusChangeInput,
       }).unwrap();
       isSaved.current = true;
-      showToast({ tone: 'success', message: describeResult(change) });
-      onSaved(change);
+      onSaved(change, describeResult(change));
     } catch (error) {
       showFormError(form, error);
     }
