@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
-import { createDraftLine, MAX_LINE_COUNT, suggestDraftLine, type DraftLine } from './deliveryDraft';
+import { MAX_LINE_COUNT, suggestDraftLine, type DraftLine } from './deliveryDraft';
+import { createReplacementLine } from './deliverySuggestions';
 import type { DueContext } from './dueState';
-import { createLineClosing } from './lineClosing';
-import type { Alert, Employee, PpeFile, PpeItem } from './types';
+import type { Alert, Employee, Kit, PpeFile, PpeItem } from './types';
 
 export const MAX_BATCH_EMPLOYEE_COUNT = 50;
 
@@ -66,18 +66,19 @@ export function canReceiveDelivery(file: PpeFile | undefined): file is PpeFile {
 
 interface BatchSource {
   getFile: (employeeId: string) => PpeFile | undefined;
+  getKit: (employeeId: string) => Kit | undefined;
   suggestLines: (file: PpeFile) => DraftLine[];
   itemsById: ReadonlyMap<string, PpeItem>;
   context: DueContext;
 }
 
 function createReplacementLines(file: PpeFile, lineIds: string[], source: BatchSource) {
-  return file.linesInUse.flatMap(line => {
-    const item = source.itemsById.get(line.ppeItemId);
-    return item && lineIds.includes(line.id)
-      ? createDraftLine(item, file, createLineClosing(line, file.employee.status, source.context))
-      : [];
-  });
+  const kit = source.getKit(file.employee.id);
+  return file.linesInUse
+    .filter(line => lineIds.includes(line.id))
+    .flatMap(
+      line => createReplacementLine(line, file, kit, source.itemsById, source.context) ?? [],
+    );
 }
 
 /** Returns one entry per employee, which replaces the targeted lines or holds the suggested ones. */

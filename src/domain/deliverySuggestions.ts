@@ -1,10 +1,12 @@
-import { getCalendarDate } from './dates';
+import { countDaysBetween, getCalendarDate } from './dates';
 import { createDraftLine, MAX_LINE_COUNT, type DraftLine } from './deliveryDraft';
-import type { DueContext } from './dueState';
+import { getDueSoonLimit, type DueContext } from './dueState';
 import { findKitGaps, isEntryItem } from './kits';
 import { createLineClosing, isLineDue } from './lineClosing';
 import { sortLinesByDueDate } from './lines';
 import type { Kit, KitEntry, LineInUse, PpeFile, PpeItem } from './types';
+
+const REPLACEMENT_LIFETIME_FRACTION = 1 / 4;
 
 type PpeItemsById = ReadonlyMap<string, PpeItem>;
 
@@ -30,6 +32,44 @@ function choosePreferredItem(items: PpeItem[], file: PpeFile): PpeItem | undefin
 }
 
 /**
+ * A line whose lifetime does not exceed the lead days is due soon from its delivery date, so it
+ * qualifies only in the last REPLACEMENT_LIFETIME_FRACTION of that lifetime, or when overdue.
+ */
+function needsReplacement(line: LineInUse, context: DueContext): boolean {
+  if (line.dueReplaceDate === null || !isLineDue(line, context)) {
+    return false;
+  }
+  const deliveryDate = getCalendarDate(line.deliveredAt, context.timeZone);
+  const lifetimeDays = countDaysBetween(deliveryDate, line.dueReplaceDate);
+  const leadDays = countDaysBetween(context.today, getDueSoonLimit(line, context));
+  const daysLeft = countDaysBetween(context.today, line.dueReplaceDate);
+  return (
+    deliveryDate < context.today &&
+    (lifetimeDays > leadDays || daysLeft <= lifetimeDays * REPLACEMENT_LIFETIME_FRACTION)
+  );
+}
+
+/**
+ * Returns a line that replaces `line` with the same item or, when that is archived, with an
+ * alternative from `kit`. Returns undefined when no unarchived item qualifies.
+ */
+export function createReplacementLine(
+  line: LineInUse,
+  file: PpeFile,
+  kit: Kit | undefined,
+  itemsById: PpeItemsById,
+  context: DueContext,
+): DraftLine | undefined {
+  const sameItem = itemsById.get(line.ppeItemId);
+  const item = sameItem?.archived
+    ? choosePreferredItem(listInterchangeableItems(line.ppeItemId, kit, itemsById), file)
+    : sameItem;
+  return (
+    item && createDraftLine(item, file, createLineClosing(line, file.employee.status, context))
+  );
+}
+
+/**
  * Returns the lines that the employee needs today: a replacement of each due line, then the
  * missing entries of `kit`. Never suggests an archived item, nor anything after a termination.
  */
@@ -39,23 +79,13 @@ export function suggestDeliveryLines(
   itemsById: PpeItemsById,
   context: DueContext,
 ): DraftLine[] {
-  const { status } = file.employee;
-  if (status === 'terminated') {
+  if (file.employee.status === 'terminated') {
     return [];
   }
 
-  // An interval within the lead days makes a line due soon from the day of its delivery.
-  const needsReplacement = (line: LineInUse) =>
-    isLineDue(line, context) && getCalendarDate(line.deliveredAt, context.timeZone) < context.today;
-
-  const replacements = sortLinesByDueDate(file.linesInUse.filter(needsReplacement)).flatMap(
-    line => {
-      const sameItem = itemsById.get(line.ppeItemId);
-      const item = sameItem?.archived
-        ? choosePreferredItem(listInterchangeableItems(line.ppeItemId, kit, itemsById), file)
-        : sameItem;
-      return item ? createDraftLine(item, file, createLineClosing(line, status, context)) : [];
-    },
+  const dueLines = file.linesInUse.filter(line => needsReplacement(line, context));
+  const replacements = sortLinesByDueDate(dueLines).flatMap(
+    line => createReplacementLine(line, file, kit, itemsById, context) ?? [],
   );
 
   const missingLines = findKitGaps(file, kit)

@@ -47,6 +47,11 @@ export function createDueContext(options: {
   };
 }
 
+/** Returns the latest due date that counts as due soon for the item of `line`. */
+export function getDueSoonLimit(line: LineInUse, context: DueContext): CalendarDate {
+  return context.dueSoonLimitsByItemId.get(line.ppeItemId) ?? context.dueSoonLimit;
+}
+
 export function getLineDueStatus(line: LineInUse, context: DueContext): DueStatus {
   if (line.dueReplaceDate === null) {
     return 'none';
@@ -54,8 +59,7 @@ export function getLineDueStatus(line: LineInUse, context: DueContext): DueStatu
   if (line.dueReplaceDate < context.today) {
     return 'overdue';
   }
-  const limit = context.dueSoonLimitsByItemId.get(line.ppeItemId) ?? context.dueSoonLimit;
-  return line.dueReplaceDate <= limit ? 'dueSoon' : 'fine';
+  return line.dueReplaceDate <= getDueSoonLimit(line, context) ? 'dueSoon' : 'fine';
 }
 
 /** Costs a time zone conversion. Use getLineDueStatus to classify many lines. */

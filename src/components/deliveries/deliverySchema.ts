@@ -24,6 +24,12 @@ function checkQuantity(
   }
 }
 
+export function createQuantitySchema(t: TFunction<'deliveries'>) {
+  return z.custom<number>().superRefine((quantity, context) => {
+    checkQuantity(t, context, [], quantity, MAX_QUANTITY);
+  });
+}
+
 export function createClosingSchema(t: TFunction<'deliveries'>) {
   return z.custom<LineClosing>().superRefine(({ quantity, line }, context) => {
     checkQuantity(t, context, ['quantity'], quantity, line.remainingQuantity);

@@ -8,7 +8,8 @@ import {
 } from '../batchDelivery';
 import { createDraftLine } from '../deliveryDraft';
 import { createDueContext } from '../dueState';
-import { buildLine, buildPpeFile, buildPpeItem } from './builders';
+import type { Kit } from '../types';
+import { buildKit, buildKitEntry, buildLine, buildPpeFile, buildPpeItem } from './builders';
 
 const gloves = buildPpeItem({ sizes: ['8', '9', '10'] });
 const boots = buildPpeItem({ id: 'boots', name: 'Boots' });
@@ -27,6 +28,7 @@ const file = buildPpeFile(
 const createEntries = (targets: BatchTarget[]) =>
   createBatchEntries(targets, {
     getFile: employeeId => (employeeId === 'joao' ? file : undefined),
+    getKit: () => undefined,
     suggestLines: () => [createDraftLine(boots, file, null)],
     itemsById,
     context,
@@ -70,6 +72,28 @@ describe('createBatchEntries', () => {
     expect(createEntries([{ employeeId: 'joao', lineId: 'closed' }])).toMatchObject([
       { lines: [] },
     ]);
+  });
+});
+
+describe('createBatchEntries with a targeted line of an archived item', () => {
+  const createArchivedItemEntries = (kit?: Kit) =>
+    createBatchEntries([{ employeeId: 'joao', lineId: 'first' }], {
+      getFile: () => file,
+      getKit: () => kit,
+      suggestLines: () => [],
+      itemsById: new Map(itemsById).set(gloves.id, { ...gloves, archived: true }),
+      context,
+    });
+
+  it("uses the kit's alternative", () => {
+    const kit = buildKit({ entries: [buildKitEntry({ alternativePpeItemIds: ['boots'] })] });
+    expect(createArchivedItemEntries(kit)).toMatchObject([
+      { lines: [{ ppeItemId: 'boots', closing: { line: { id: 'first' } } }] },
+    ]);
+  });
+
+  it('creates no line without an alternative', () => {
+    expect(createArchivedItemEntries()).toMatchObject([{ lines: [] }]);
   });
 });
 

@@ -54,6 +54,19 @@ describe('suggestDeliveryLines', () => {
     expect(suggestLines({ linesInUse: [line] }, [buildKitEntry()])).toEqual([]);
   });
 
+  it.each([
+    ['skips an 8-day line with 7 days left', '2026-02-28', '2026-03-08', 0],
+    ['skips an 8-day line with 3 days left', '2026-02-24', '2026-03-04', 0],
+    ['replaces an 8-day line with 2 days left', '2026-02-23', '2026-03-03', 1],
+    ['replaces an overdue 8-day line', '2026-02-20', '2026-02-28', 1],
+    ['skips a 10-day line with 9 days left', '2026-02-28', '2026-03-10', 0],
+    ['replaces an 11-day line with 10 days left', '2026-02-28', '2026-03-11', 1],
+  ])('%s under a 10-day lead', (_name, deliveryDate, dueReplaceDate, expectedLineCount) => {
+    const line = buildLine({ deliveredAt: `${deliveryDate}T15:00:00Z`, dueReplaceDate });
+
+    expect(suggestLines({ linesInUse: [line] })).toHaveLength(expectedLineCount);
+  });
+
   it('prefers the alternative that the employee has used', () => {
     expect(suggestLines({ lastSizes: { shoes: '40' } }, [footwear])).toMatchObject([
       { ppeItemId: 'shoes', size: '40' },

@@ -33,16 +33,13 @@ export function useBatchEntries(targets: BatchTarget[]) {
   const store = useAppStore();
   const context = useAppSelector(selectDueContext);
   const itemsById = useAppSelector(selectPpeItemsById);
+  const getKit = (employeeId: string) => selectEmployeeKit(store.getState(), employeeId);
   const [entries, setEntries] = useState(() =>
     createBatchEntries(targets, {
       getFile: employeeId => selectPpeFile(store.getState(), employeeId),
+      getKit,
       suggestLines: file =>
-        suggestDeliveryLines(
-          file,
-          selectEmployeeKit(store.getState(), file.employee.id),
-          itemsById,
-          context,
-        ),
+        suggestDeliveryLines(file, getKit(file.employee.id), itemsById, context),
       itemsById,
       context,
     }),

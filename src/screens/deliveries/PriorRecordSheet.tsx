@@ -2,15 +2,26 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
+import { createQuantitySchema } from '../../components/deliveries/deliverySchema';
 import { useSizeOptions } from '../../components/deliveries/useSizeOptions';
-import { FormChipGroup, FormDateField, FormTextField, showErrorToast } from '../../components/form';
+import {
+  FormChipGroup,
+  FormDateField,
+  FormFieldError,
+  FormStepper,
+  FormTextField,
+  showErrorToast,
+} from '../../components/form';
 import { Button, Sheet, showToast, Text } from '../../components/ui';
 import {
   createLineInput,
   MAX_CERTIFICATE_LENGTH,
+  MAX_QUANTITY,
+  MIN_QUANTITY,
   type DraftLine,
 } from '../../domain/deliveryDraft';
 import type { CalendarDate, DeliveryInput } from '../../domain/types';
@@ -40,12 +51,18 @@ export function PriorRecordSheet(props: PriorRecordSheetProps) {
       .date()
       .nullable()
       .pipe(z.string(t('priorRecord.dateRequired'))),
+    quantity: createQuantitySchema(t),
     size: z.string().nullable(),
     certificateNo: z.string(),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { date: initialDate, size: line.size, certificateNo: line.certificateNo },
+    defaultValues: {
+      date: initialDate,
+      quantity: line.quantity,
+      size: line.size,
+      certificateNo: line.certificateNo,
+    },
   });
 
   const savePriorRecord = handleSubmit(async ({ date, ...lineValues }) => {
@@ -70,7 +87,7 @@ export function PriorRecordSheet(props: PriorRecordSheetProps) {
     <Sheet
       visible
       title={t('priorRecord.action')}
-      subtitle={`${line.quantity} × ${line.itemName}`}
+      subtitle={line.itemName}
       onClose={onClose}
       footer={<Button label={t('priorRecord.save')} onPress={() => savePriorRecord()} />}
     >
@@ -83,6 +100,19 @@ export function PriorRecordSheet(props: PriorRecordSheetProps) {
         label={t('priorRecord.date')}
         maximumDate={today}
       />
+      <View>
+        <View style={styles.quantityRow}>
+          <Text>{t('priorRecord.quantity')}</Text>
+          <FormStepper
+            control={control}
+            name="quantity"
+            label={t('priorRecord.quantity')}
+            min={MIN_QUANTITY}
+            max={MAX_QUANTITY}
+          />
+        </View>
+        <FormFieldError control={control} name="quantity" />
+      </View>
       {sizeOptions.length > 0 && (
         <FormChipGroup
           control={control}
@@ -104,3 +134,12 @@ export function PriorRecordSheet(props: PriorRecordSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  quantityRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -91,6 +91,7 @@ export const deliveries = {
     action: 'Already has it',
     description: 'Handed out before Gearproof. It counts as in use and needs no signature.',
     date: 'Received on',
+    quantity: 'Quantity received',
     dateRequired: 'Choose the date it was received',
     save: 'Save prior record',
     saved: 'Prior record saved',

@@ -93,6 +93,7 @@ export const deliveries: typeof english = {
     action: 'Já possui',
     description: 'Entregue antes do Gearproof. Conta como em uso e dispensa assinatura.',
     date: 'Recebido em',
+    quantity: 'Quantidade recebida',
     dateRequired: 'Escolha a data do recebimento',
     save: 'Salvar registro anterior',
     saved: 'Registro anterior salvo',
