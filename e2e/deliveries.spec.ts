@@ -13,6 +13,7 @@ import {
   signDelivery,
   signInToPpeFile,
   startDelivery,
+  unlockHandBackStep,
   waitForDeliveries,
 } from './support/deliveries';
 import { expect, test } from './support/fixtures';
@@ -173,6 +174,7 @@ test('stores one delivery after a double tap', async ({ page, plant }) => {
   await drawSignature(page);
 
   await getButton(page, 'Confirm delivery').dblclick();
+  await unlockHandBackStep(page);
 
   await expect(getButton(page, /Delivered Hard hat.*Signed/)).toHaveCount(1);
   expect(await waitForDeliveries(plant, file, 1)).toHaveLength(1);

@@ -26,6 +26,7 @@ test("delivers a new hire's whole kit in three taps plus the signature", async (
   await getButton(page, 'Continue to signature').tap();
   await drawSignature(page);
   await getButton(page, 'Confirm delivery').tap();
+  await unlockHandBackStep(page);
 
   await expect(getButton(page, /Delivered 4 items/)).toBeVisible();
   const [delivery] = await waitForDeliveries(plant, file, 1);
@@ -149,6 +150,24 @@ test('saves the edit of a failed prior record as a prior record', async ({ page,
   expect(await waitForDeliveries(plant, file, 1)).toMatchObject([
     { confirmMethod: 'prior_record', lines: [{ quantity: 2 }] },
   ]);
+});
+
+test('refuses a prior record with an empty quantity at the field', async ({ page, plant }) => {
+  await plant.createKit({ itemKeys: ['apron'] });
+  const file = await plant.addEmployee(EMPLOYEE_NAME);
+  await signInToPpeFile(page, plant, EMPLOYEE_NAME);
+  await getButton(page, 'Deliver').tap();
+  await getField(page, 'Quantity of Leather apron').fill('');
+  await enterPriorRecord(page, 'Leather apron', getCalendarDate(-100));
+
+  await getButton(page, 'Save prior record').tap();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
+    'Enter a quantity from 1 to 99',
+  );
+  await getField(page, 'Quantity received').fill('2');
+  await getButton(page, 'Save prior record').tap();
+
+  expect(await waitForDeliveries(plant, file, 1)).toMatchObject([{ lines: [{ quantity: 2 }] }]);
 });
 
 test.describe('a signature opened from Alerts', () => {

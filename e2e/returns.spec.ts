@@ -7,6 +7,7 @@ import {
   pickItems,
   signDelivery,
   signInToPpeFile,
+  unlockHandBackStep,
   waitForDeliveries,
   waitForReturns,
 } from './support/deliveries';
@@ -128,6 +129,7 @@ test('keeps the Replace sheet’s input after going back from the signature', as
   await getButton(page, 'Continue to signature').tap();
   await expect(getSheet(page, 'Replace Hard hat')).toBeHidden();
   await getButton(page, 'Back').tap();
+  await unlockHandBackStep(page);
 
   await expect(page.getByRole('radio', { name: 'Damaged' })).toBeChecked();
 });

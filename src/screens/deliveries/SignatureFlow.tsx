@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -10,33 +10,19 @@ import {
   type SignatureFormProps,
 } from '../../components/deliveries/SignatureForm';
 import { usePrivacyMode } from '../../components/deliveries/usePrivacyMode';
-import { EmptyState, Screen, ScreenHeader } from '../../components/ui';
-import type { StaffStackParams } from '../../navigation/types';
+import { ScreenHeader } from '../../components/ui';
 import { getFirstName } from '../../utils/getFirstName';
 
-const SUCCESS_DURATION_MS = 1000;
-
-/** The routes that show one employee only. Any other route is protected by HandBackStep. */
-const SINGLE_EMPLOYEE_ROUTE_NAMES: (keyof StaffStackParams)[] = [
-  'PpeFile',
-  'DeliveryForm',
-  'DeliveryDetail',
-];
-
 interface SignatureFlowProps extends Omit<SignatureFormProps, 'header'> {
-  /** Called after the success message. It must close the screen. */
+  /** Called when the technician unlocks HandBackStep after the save. It must close the screen. */
   onFinished: () => void;
 }
 
-/** The signature form, followed by a success message once `onConfirm` resolves. */
+/** The signature form, whose only exit is HandBackStep, with or without a saved signature. */
 export function SignatureFlow({ onConfirm, onFinished, ...formProps }: SignatureFlowProps) {
   const { t } = useTranslation('deliveries');
   const navigation = useNavigation();
   const [step, setStep] = useState<'signing' | 'cancelled' | 'saved'>('signing');
-  const [needsHandBack] = useState(() => {
-    const previousRoute = navigation.getState()?.routes.at(-2);
-    return !SINGLE_EMPLOYEE_ROUTE_NAMES.some(name => name === previousRoute?.name);
-  });
   // Going back during or after the save would reopen the form of a delivery that is queued.
   const isSaveStarted = useRef(false);
   const isRemovalAllowed = useRef(false);
@@ -45,14 +31,14 @@ export function SignatureFlow({ onConfirm, onFinished, ...formProps }: Signature
   useEffect(
     () =>
       navigation.addListener('beforeRemove', event => {
-        if (!isRemovalAllowed.current && (isSaveStarted.current || needsHandBack)) {
+        if (!isRemovalAllowed.current) {
           event.preventDefault();
           if (!isSaveStarted.current) {
             setStep('cancelled');
           }
         }
       }),
-    [navigation, needsHandBack],
+    [navigation],
   );
 
   function leaveScreen() {
@@ -61,14 +47,6 @@ export function SignatureFlow({ onConfirm, onFinished, ...formProps }: Signature
       (step === 'saved' ? onFinished : navigation.goBack)();
     }
   }
-
-  const handleSuccessTimeout = useEffectEvent(leaveScreen);
-  useEffect(() => {
-    if (step === 'saved' && !needsHandBack) {
-      const timer = setTimeout(() => handleSuccessTimeout(), SUCCESS_DURATION_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [step, needsHandBack]);
 
   async function saveSignature(signature: CapturedSignature) {
     isSaveStarted.current = true;
@@ -100,20 +78,11 @@ export function SignatureFlow({ onConfirm, onFinished, ...formProps }: Signature
         />
       );
     case 'saved':
-      return needsHandBack ? (
+      return (
         <HandBackStep
           successMessage={`${t('signature.saved')}. ${thanks}`}
           onUnlock={leaveScreen}
         />
-      ) : (
-        <Screen>
-          <EmptyState
-            icon="check-bold"
-            tone="success"
-            title={t('signature.saved')}
-            message={thanks}
-          />
-        </Screen>
       );
   }
 }
