@@ -57,3 +57,29 @@ func TestUpdateEmployee_StoresChangeOfBadgeCodeAlone(t *testing.T) {
 
 	assert.Equal(t, new("B8"), company.GetPpeFile(employee.ID).Employee.BadgeCode)
 }
+
+func TestBadgeCode_RejectsRegistrationNoOfAnotherEmployee(t *testing.T) {
+	company := apitest.NewServer(t).CreateCompany()
+	createEmployeeWithBadge(company, "Ab7", "")
+	const expectedMessage = "This is another employee's registration number"
+
+	postEmployee(company, object{"badgeCode": "aB7"}).RequireFieldError("badgeCode", expectedMessage)
+	company.UpdateEmployee(company.CreateEmployee("Maria"), object{"badgeCode": "aB7"}).RequireFieldError("badgeCode", expectedMessage)
+}
+
+func TestRegistrationNo_RejectsBadgeCodeOfAnotherEmployee(t *testing.T) {
+	company := apitest.NewServer(t).CreateCompany()
+	createEmployeeWithBadge(company, "1", "Ab7")
+	const expectedMessage = "This is another employee's badge code"
+
+	postEmployee(company, object{"registrationNo": "aB7"}).RequireFieldError("registrationNo", expectedMessage)
+	company.UpdateEmployee(company.CreateEmployee("Maria"), object{"registrationNo": "aB7"}).
+		RequireFieldError("registrationNo", expectedMessage)
+}
+
+func TestUpdateEmployee_AcceptsSwapOfOwnBadgeCodeAndRegistrationNo(t *testing.T) {
+	company := apitest.NewServer(t).CreateCompany()
+
+	company.UpdateEmployee(createEmployeeWithBadge(company, "1", "B7"), object{"registrationNo": "B7", "badgeCode": "1"}).
+		RequireStatus(http.StatusOK)
+}
