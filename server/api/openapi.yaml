@@ -1875,7 +1875,7 @@ components:
       type: object
       description: >-
         The due quantities are cumulative. A line counts each time that it would fall due if
-        replaced on time, and an overdue line as if replaced today. A kit gap counts once.
+        replaced on time, and an overdue line or a kit gap as if delivered today.
       required: [size, overdueQuantity, kitGapQuantity, dueQuantity30Days, dueQuantity60Days, dueQuantity90Days]
       properties:
         size: { type: string, nullable: true }

@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm"
 
 	"gearproof/server/internal/apitypes"
-	"gearproof/server/internal/civil"
 	"gearproof/server/internal/kit"
 	"gearproof/server/internal/model"
 )
@@ -33,21 +32,22 @@ func (s *Service) GetForecast(ctx context.Context, actor model.Actor, unitID *st
 		return apitypes.Forecast{}, err
 	}
 	db, today := s.DB.WithContext(ctx), actor.Company.GetToday(s.Clock.Now())
-	quantities := demand{}
-	if err := quantities.addReplacements(db, actor.CompanyID, unitID, today); err != nil {
-		return apitypes.Forecast{}, err
-	}
-	if err := quantities.addKitGaps(db, actor.CompanyID, unitID, today); err != nil {
-		return apitypes.Forecast{}, err
-	}
-	// The catalog is read last, so it has every item of the previous queries.
 	var items []model.PpeItem
 	if err := db.Where("company_id = ?", actor.CompanyID).Order("name, id").Find(&items).Error; err != nil {
 		return apitypes.Forecast{}, fmt.Errorf("read catalog: %w", err)
 	}
+	coverages, err := kit.LoadCoverage(db, actor.CompanyID, unitID, today)
+	if err != nil {
+		return apitypes.Forecast{}, err
+	}
+	calculator := newCalculator(items, coverages)
+	if err := calculator.addReplacements(db, actor.CompanyID, unitID, today); err != nil {
+		return apitypes.Forecast{}, err
+	}
+	calculator.addKitGaps()
 	forecast := apitypes.Forecast{Date: today, Items: []apitypes.ForecastItem{}}
 	for _, item := range items {
-		if sizes := quantities.listSizes(item); len(sizes) > 0 {
+		if sizes := calculator.quantities.listSizes(item); len(sizes) > 0 {
 			forecast.Items = append(forecast.Items, apitypes.ForecastItem{
 				PpeItemID: item.ID, Name: item.Name, Category: item.Category, CertificateNo: item.CertificateNo,
 				HasSizes: len(item.Sizes) > 0 || sizes[0].Size != nil, Sizes: sizes,
@@ -68,19 +68,6 @@ func (d demand) getOrCreateSize(ppeItemID, size string) *apitypes.ForecastSize {
 		}
 	}
 	return d[ppeItemID][size]
-}
-
-func (d demand) addKitGaps(db *gorm.DB, companyID string, unitID *string, today civil.Date) error {
-	coverages, err := kit.LoadCoverage(db, companyID, unitID, today)
-	if err != nil {
-		return err
-	}
-	for _, coverage := range coverages {
-		for _, entry := range coverage.MissingEntries {
-			d.getOrCreateSize(entry.PpeItemID, coverage.LastSizes[entry.PpeItemID].Size).KitGapQuantity += entry.Quantity
-		}
-	}
-	return nil
 }
 
 // listSizes returns the catalog's sizes in its order, then any other size, then the unknown size.

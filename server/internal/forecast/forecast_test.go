@@ -43,9 +43,10 @@ func (f fixture) deliverGloves(overrides ...object) apitypes.DeliveryLine {
 	return f.CreateDelivery(f.employeeID, apitest.NewLineInput(f.glovesID, overrides...)).Lines[0]
 }
 
-func (f fixture) createGlovesKit(quantity int, replaceIntervalDays any) {
+func (f fixture) createGlovesKit(quantity int, replaceIntervalDays any, alternativeIDs ...string) {
 	f.Admin.Post(f.Path+"/kits", object{"name": "Welding", "jobTitles": []string{"WELDER"}, "entries": []object{{
-		"ppeItemId": f.glovesID, "alternativePpeItemIds": []string{}, "quantity": quantity, "replaceIntervalDays": replaceIntervalDays,
+		"ppeItemId": f.glovesID, "alternativePpeItemIds": append([]string{}, alternativeIDs...),
+		"quantity": quantity, "replaceIntervalDays": replaceIntervalDays,
 	}}}).RequireStatus(http.StatusCreated)
 }
 
@@ -132,7 +133,7 @@ func TestGetForecast_CountsKitGapsInLastOrUnknownSize(t *testing.T) {
 	f.CreateReturn(f.deliverGloves(object{"size": "L"}).ID, 1)
 	f.CreateEmployee("New hire")
 
-	require.Equal(t, []sizeRow{{"L", [5]int{0, 2, 0, 0, 0}}, {"unknown", [5]int{0, 2, 0, 0, 0}}}, f.listSizeRows(""))
+	require.Equal(t, []sizeRow{{"L", [5]int{0, 2, 2, 4, 6}}, {"unknown", [5]int{0, 2, 2, 4, 6}}}, f.listSizeRows(""))
 }
 
 func TestGetForecast_OrdersSizesAsCatalog(t *testing.T) {
@@ -162,6 +163,6 @@ func TestGetForecastWorkbook_UsesCompanyLocale(t *testing.T) {
 			"Item", "CA", "Tamanho", "Vencidos", "Em falta nos kits", "A vencer em 30 dias", "A vencer em 60 dias",
 			"A vencer em 90 dias", "Total para 30 dias", "Total para 60 dias", "Total para 90 dias",
 		},
-		{"Gloves", "12345", "Não informado", "0", "2", "0", "0", "0", "2", "2", "2"},
+		{"Gloves", "12345", "Não informado", "0", "2", "2", "4", "6", "4", "6", "8"},
 	}, rows)
 }

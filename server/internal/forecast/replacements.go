@@ -1,65 +1,63 @@
 package forecast
 
 import (
-	"cmp"
+	"encoding/json"
 	"fmt"
 
 	"gorm.io/gorm"
 
+	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/civil"
+	"gearproof/server/internal/kit"
 	"gearproof/server/internal/model"
 )
 
 // dueLine is a line in use that is overdue or falls due within maxDayCount days.
 type dueLine struct {
-	ppeItemID, size, jobTitle string
-	quantity                  int
+	employeeID, ppeItemID, size, jobTitle string
+	quantity                              int
 	// daysUntilDue is negative for an overdue line.
 	daysUntilDue int
-	// intervalDays is 0 for an item without a replacement interval.
-	intervalDays int
+	// lastSizes is the employee's, and is read only for a line of an archived item.
+	lastSizes map[string]model.LastSize
 }
 
-type kitIntervalKey struct {
-	titleKey, ppeItemID string
-}
-
-// countDueDates returns how often the line and its successors fall due from today through
-// dayCount days later. The successor of an overdue line is delivered today.
-func (l dueLine) countDueDates(dayCount int) int {
-	if l.daysUntilDue > dayCount {
-		return 0
+// addLine counts the replacements of line. entry is the kit entry of its item, or nil.
+func (c calculator) addLine(line dueLine, entry *apitypes.KitEntry) {
+	// A line of a missing entry is disputed. Either the line or the gap counts, never both.
+	if gap := findEntry(c.coveragesByEmployeeID[line.employeeID].MissingEntries, line.ppeItemID); gap != nil {
+		if line.daysUntilDue >= 0 {
+			return
+		}
+		c.replacedGaps[gapKey{line.employeeID, gap.PpeItemID}] = true
 	}
-	dueDateCount := 0
-	if l.daysUntilDue >= 0 {
-		dueDateCount = 1
+	item := c.unarchivedItemsByID[line.ppeItemID]
+	if item == nil && entry != nil {
+		item = c.choosePreferredItem(*entry, line.lastSizes)
 	}
-	if l.intervalDays > 0 {
-		dueDateCount += (dayCount - max(l.daysUntilDue, 0)) / l.intervalDays
+	if item == nil {
+		return
 	}
-	return dueDateCount
-}
-
-func (d demand) addLine(line dueLine) {
-	size := d.getOrCreateSize(line.ppeItemID, line.size)
+	if item.ID != line.ppeItemID {
+		line.size = line.lastSizes[item.ID].Size
+	}
+	size := c.quantities.getOrCreateSize(item.ID, line.size)
 	if line.daysUntilDue < 0 {
 		size.OverdueQuantity += line.quantity
 	}
-	size.DueQuantity30Days += line.quantity * line.countDueDates(30)
-	size.DueQuantity60Days += line.quantity * line.countDueDates(60)
-	size.DueQuantity90Days += line.quantity * line.countDueDates(maxDayCount)
+	addDueQuantities(size, line.quantity, line.daysUntilDue, getIntervalDays(entry, item))
 }
 
 // addReplacements streams the lines instead of grouping them in SQL: few share an item, size, due
 // date and job title, so a temporary table would cost more than it saves.
-func (d demand) addReplacements(db *gorm.DB, companyID string, unitID *string, today civil.Date) error {
-	kitIntervals, err := loadKitIntervals(db, companyID)
+func (c calculator) addReplacements(db *gorm.DB, companyID string, unitID *string, today civil.Date) error {
+	kitsByTitleKey, err := kit.LoadKitsByTitleKey(db, companyID)
 	if err != nil {
 		return err
 	}
 	query := db.Table("employees").
-		Select(`line.ppe_item_id, COALESCE(line.size, ''), employees.job_title, line.remaining_quantity,
-			DATEDIFF(line.due_replace_date, ?), COALESCE(item.replace_interval_days, 0)`, today).
+		Select(`employees.id, line.ppe_item_id, COALESCE(line.size, ''), employees.job_title, line.remaining_quantity,
+			DATEDIFF(line.due_replace_date, ?), IF(item.archived_at IS NULL, NULL, employees.last_sizes)`, today).
 		Joins(`STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_employee)
 			ON line.company_id = employees.company_id AND line.employee_id = employees.id AND line.state = 'in_use'`).
 		Joins("STRAIGHT_JOIN ppe_items item ON item.company_id = line.company_id AND item.id = line.ppe_item_id").
@@ -73,38 +71,25 @@ func (d demand) addReplacements(db *gorm.DB, companyID string, unitID *string, t
 		return fmt.Errorf("read due lines: %w", err)
 	}
 	defer rows.Close()
-	titleKeys := map[string]string{}
+	kitsByJobTitle := map[string]*apitypes.Kit{}
 	for rows.Next() {
 		var line dueLine
-		err := rows.Scan(&line.ppeItemID, &line.size, &line.jobTitle, &line.quantity, &line.daysUntilDue, &line.intervalDays)
+		var lastSizesJSON []byte
+		err := rows.Scan(&line.employeeID, &line.ppeItemID, &line.size, &line.jobTitle, &line.quantity, &line.daysUntilDue, &lastSizesJSON)
+		if err == nil && len(lastSizesJSON) > 0 {
+			err = json.Unmarshal(lastSizesJSON, &line.lastSizes)
+		}
 		if err != nil {
 			return fmt.Errorf("scan due line: %w", err)
 		}
-		if _, isCached := titleKeys[line.jobTitle]; !isCached {
-			titleKeys[line.jobTitle] = model.NormalizeSearchText(line.jobTitle)
+		if _, isCached := kitsByJobTitle[line.jobTitle]; !isCached {
+			kitsByJobTitle[line.jobTitle] = kitsByTitleKey[model.NormalizeSearchText(line.jobTitle)]
 		}
-		line.intervalDays = cmp.Or(kitIntervals[kitIntervalKey{titleKeys[line.jobTitle], line.ppeItemID}], line.intervalDays)
-		d.addLine(line)
+		var entry *apitypes.KitEntry
+		if employeeKit := kitsByJobTitle[line.jobTitle]; employeeKit != nil {
+			entry = findEntry(employeeKit.Entries, line.ppeItemID)
+		}
+		c.addLine(line, entry)
 	}
 	return rows.Err()
-}
-
-// loadKitIntervals returns the replacement intervals with which kits override those of items.
-func loadKitIntervals(db *gorm.DB, companyID string) (map[kitIntervalKey]int, error) {
-	var rows []struct {
-		TitleKey, PpeItemID string
-		ReplaceIntervalDays int
-	}
-	err := db.Raw(`SELECT title.title_key, item.ppe_item_id, item.replace_interval_days
-		FROM kit_items item
-		JOIN kit_job_titles title ON title.company_id = item.company_id AND title.kit_id = item.kit_id
-		WHERE item.company_id = ? AND item.replace_interval_days IS NOT NULL`, companyID).Scan(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("read replacement intervals of kits: %w", err)
-	}
-	intervals := make(map[kitIntervalKey]int, len(rows))
-	for _, row := range rows {
-		intervals[kitIntervalKey{row.TitleKey, row.PpeItemID}] = row.ReplaceIntervalDays
-	}
-	return intervals, nil
 }

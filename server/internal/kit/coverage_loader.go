@@ -23,7 +23,7 @@ type EmployeeCoverage struct {
 // is nil, ordered by employee id, in at most six queries. The caller checks permissions and that
 // the unit exists.
 func LoadCoverage(db *gorm.DB, companyID string, unitID *string, today civil.Date) ([]EmployeeCoverage, error) {
-	kitsByTitleKey, err := loadKitsByTitleKey(db, companyID)
+	kitsByTitleKey, err := LoadKitsByTitleKey(db, companyID)
 	if err != nil {
 		return nil, err
 	}
@@ -52,7 +52,8 @@ func LoadCoverage(db *gorm.DB, companyID string, unitID *string, today civil.Dat
 	return coverages, nil
 }
 
-func loadKitsByTitleKey(db *gorm.DB, companyID string) (map[string]*apitypes.Kit, error) {
+// LoadKitsByTitleKey returns the kits of the company by normalized job title.
+func LoadKitsByTitleKey(db *gorm.DB, companyID string) (map[string]*apitypes.Kit, error) {
 	kits, err := LoadAllKits(db, companyID)
 	kitsByTitleKey := map[string]*apitypes.Kit{}
 	for _, kit := range kits {

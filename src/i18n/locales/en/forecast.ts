@@ -20,7 +20,7 @@ export const forecast = {
   sizeQuantity: 'Size {{size}} × {{quantity, number}}',
   unknownSize: 'unknown',
   method:
-    'PPE in use counts each time it would fall due if replaced on time: 30-day gloves count three times in 90 days. Overdue PPE is taken as replaced today. PPE missing from kits counts once.',
+    'PPE in use counts each time it would fall due if replaced on time: 30-day gloves count three times in 90 days. Overdue PPE is taken as replaced today. PPE missing from kits is taken as delivered today.',
   share: 'Share spreadsheet',
   shareOffline: 'Connect to share',
   fileTitle: 'PPE forecast {{date}} {{unitName}}',

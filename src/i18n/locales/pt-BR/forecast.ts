@@ -22,7 +22,7 @@ export const forecast: typeof english = {
   sizeQuantity: 'Tam. {{size}} × {{quantity, number}}',
   unknownSize: 'não informado',
   method:
-    'O EPI em uso conta a cada vez que venceria se trocado no prazo: uma luva de 30 dias conta três vezes em 90 dias. O EPI vencido é considerado trocado hoje. O que falta nos kits conta uma vez.',
+    'O EPI em uso conta a cada vez que venceria se trocado no prazo: uma luva de 30 dias conta três vezes em 90 dias. O EPI vencido é considerado trocado hoje. O que falta nos kits é considerado entregue hoje.',
   share: 'Compartilhar planilha',
   shareOffline: 'Conecte-se para compartilhar',
   fileTitle: 'Previsão de EPI {{date}} {{unitName}}',
