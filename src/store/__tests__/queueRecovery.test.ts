@@ -176,6 +176,9 @@ describe('a signed delivery whose acknowledgement was edited while offline', () 
     // The refusal keeps the entry queued until the pull has loaded version 3.
     app.server.interceptors.set('deliveries', () => createErrorResponse(422));
     await app.reconnect();
+  });
+
+  it('does not block the pull of the edited version', () => {
     expect(selectAcknowledgement(app.state)?.version).toBe(3);
   });
 
