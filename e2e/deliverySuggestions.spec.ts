@@ -112,8 +112,14 @@ test('"Already has it" queues a prior record, and the untouched form then closes
   await getButton(page, 'Deliver').tap();
 
   await enterPriorRecord(page, 'Safety boots', getCalendarDate(-100));
-  await page.getByRole('dialog').getByRole('radio', { name: '37' }).tap();
-  await getField(page, 'Certificate').fill('11111');
+  await page
+    .getByRole('dialog', { name: 'Already has it' })
+    .getByRole('radio', { name: '37' })
+    .tap();
+  await page
+    .getByRole('dialog', { name: 'Already has it' })
+    .getByRole('textbox', { name: 'Certificate' })
+    .fill('11111');
   await getButton(page, 'Save prior record').tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await getButton(page, 'Close').tap();
