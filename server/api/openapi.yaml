@@ -959,6 +959,302 @@ paths:
             application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/employees/{employeeId}/ppe-file.pdf:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/EmployeeId' }
+    get:
+      operationId: getPpeFilePdf
+      tags: [reports]
+      summary: Render an employee's PPE file (staff, or that employee).
+      parameters:
+        - { name: includeStatusReasons, in: query, schema: { type: boolean, default: false } }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/deliveries/{deliveryId}/receipt.pdf:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DeliveryId' }
+    get:
+      operationId: getDeliveryReceiptPdf
+      tags: [reports]
+      summary: Render the receipt of one delivery (staff, or its employee).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/acknowledgements:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listAcknowledgements
+      tags: [companies]
+      summary: List the versions of the acknowledgement, newest first (staff).
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AcknowledgementVersionList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAcknowledgement
+      tags: [companies]
+      summary: Publish a new version of the acknowledgement (admin).
+      description: >-
+        A text equal to the current version answers 200 and adds none.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AcknowledgementInput' }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Acknowledgement' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Acknowledgement' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/documents:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listDocuments
+      tags: [documents]
+      summary: Search documents, most recently added first (staff).
+      description: >-
+        unitId, employeeId and ppeItemId select the documents of that owner.
+      parameters:
+        - { name: query, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: type, in: query, schema: { $ref: '#/components/schemas/DocumentType' } }
+        - { name: ownerKind, in: query, schema: { $ref: '#/components/schemas/DocumentOwnerKind' } }
+        - { $ref: '#/components/parameters/UnitFilter' }
+        - { name: employeeId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: ppeItemId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: archived, in: query, schema: { type: boolean, default: false } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DocumentList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createDocument
+      tags: [documents]
+      summary: Upload a document (staff).
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [document, file]
+              properties:
+                document: { $ref: '#/components/schemas/DocumentInput' }
+                file: { type: string, format: binary, description: 'PDF, JPEG or PNG of at most 20 MB, judged by its content.' }
+            encoding:
+              document: { contentType: application/json }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/documents/{documentId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DocumentId' }
+    get:
+      operationId: getDocument
+      tags: [documents]
+      summary: Read a document with its versions (staff).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateDocument
+      tags: [documents]
+      summary: Edit, archive or restore a document (staff).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DocumentUpdate' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/documents/{documentId}/versions:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DocumentId' }
+    post:
+      operationId: createDocumentVersion
+      tags: [documents]
+      summary: Upload a new version of a document (staff).
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [version, file]
+              properties:
+                version: { $ref: '#/components/schemas/DocumentVersionInput' }
+                file: { type: string, format: binary, description: 'PDF, JPEG or PNG of at most 20 MB, judged by its content.' }
+            encoding:
+              version: { contentType: application/json }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/documents/{documentId}/versions/{documentVersionId}/file:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/DocumentId' }
+      - { $ref: '#/components/parameters/DocumentVersionId' }
+    get:
+      operationId: getDocumentFile
+      tags: [documents]
+      summary: Download one version of a document (staff).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+            image/jpeg:
+              schema: { type: string, format: binary }
+            image/png:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/exports:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listAuditExports
+      tags: [exports]
+      summary: List the audit exports, newest first (admin).
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditExportList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAuditExport
+      tags: [exports]
+      summary: Queue the build of an audit export (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AuditExportInput' }
+      responses:
+        '200':
+          description: The id was already stored with the same content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditExport' }
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditExport' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/exports/{exportId}:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/ExportId' }
+    get:
+      operationId: getAuditExport
+      tags: [exports]
+      summary: Read an audit export with its progress (admin).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditExport' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/exports/{exportId}/file:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+      - { $ref: '#/components/parameters/ExportId' }
+    get:
+      operationId: getAuditExportFile
+      tags: [exports]
+      summary: Download the ZIP of a completed audit export (admin).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/compliance-findings/search:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    post:
+      operationId: searchComplianceFindings
+      tags: [exports]
+      summary: List what an auditor would find in a scope and period (admin). It stores nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ComplianceFindingSearchInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ComplianceFindingList' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -990,6 +1286,9 @@ components:
     ReturnId:
       { name: returnId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     KitId: { name: kitId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    DocumentId: { name: documentId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    DocumentVersionId: { name: documentVersionId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    ExportId: { name: exportId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     UnitFilter: { name: unitId, in: query, schema: { $ref: '#/components/schemas/Id' } }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 2000 } }
     Limit:
@@ -2021,3 +2320,171 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         to: { $ref: '#/components/schemas/EmployeeStatus' }
         effectiveDate: { $ref: '#/components/schemas/CalendarDate' }
+    AcknowledgementInput:
+      type: object
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: { $ref: '#/components/schemas/Note' }
+    AcknowledgementVersion:
+      type: object
+      required: [version, text, createdAt]
+      properties:
+        version: { type: integer }
+        text: { type: string }
+        createdAt: { type: string, format: date-time }
+    AcknowledgementVersionList:
+      type: object
+      required: [items, nextCursor, defaultText]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AcknowledgementVersion' } }
+        nextCursor: { type: string, nullable: true }
+        defaultText: { type: string, description: 'The default text in the language of the company.' }
+    DocumentType: { type: string, enum: [certificate, training_record, risk_assessment, scanned_paper_file, other] }
+    DocumentOwnerKind: { type: string, enum: [company, unit, employee, ppe_item] }
+    DocumentInput:
+      type: object
+      description: At most one of unitId, employeeId and ppeItemId. With none, the company owns the document.
+      additionalProperties: false
+      required: [id, title, type]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        unitId: { $ref: '#/components/schemas/Id' }
+        employeeId: { $ref: '#/components/schemas/Id' }
+        ppeItemId: { $ref: '#/components/schemas/Id' }
+        expiryDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+    DocumentUpdate:
+      type: object
+      additionalProperties: false
+      required: [title, type, expiryDate, archived]
+      properties:
+        title: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        expiryDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        archived: { type: boolean }
+    DocumentVersionInput:
+      type: object
+      additionalProperties: false
+      required: [id, expiryDate]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        expiryDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true, description: 'Becomes the expiry date of the document.' }
+    DocumentVersion:
+      type: object
+      required: [id, number, contentType, byteCount, sha256, uploadedAt, uploadedBy]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        number: { type: integer }
+        contentType: { type: string }
+        byteCount: { type: integer }
+        sha256: { type: string }
+        uploadedAt: { type: string, format: date-time }
+        uploadedBy: { $ref: '#/components/schemas/UserReference' }
+    DocumentOwner:
+      type: object
+      required: [kind, id, name]
+      properties:
+        kind: { $ref: '#/components/schemas/DocumentOwnerKind' }
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+    Document:
+      type: object
+      required: [id, title, type, owner, expiryDate, archived, createdAt, versions]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title: { type: string }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        owner: { $ref: '#/components/schemas/DocumentOwner' }
+        expiryDate: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true }
+        archived: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        versions: { type: array, items: { $ref: '#/components/schemas/DocumentVersion' }, description: 'Newest first.' }
+    DocumentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Document' } }
+        nextCursor: { type: string, nullable: true }
+    AuditScopeInput:
+      type: object
+      description: Units or one employee. With neither, the whole company. Both dates are inclusive.
+      additionalProperties: false
+      required: [fromDate, toDate]
+      properties:
+        unitIds: { type: array, items: { $ref: '#/components/schemas/Id' }, minItems: 1, maxItems: 200 }
+        employeeId: { $ref: '#/components/schemas/Id' }
+        fromDate: { $ref: '#/components/schemas/CalendarDate' }
+        toDate: { $ref: '#/components/schemas/CalendarDate' }
+    AuditExportInput:
+      type: object
+      additionalProperties: false
+      required: [id, scope]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        scope: { $ref: '#/components/schemas/AuditScopeInput' }
+        includeStatusReasons: { type: boolean }
+    AuditExportState: { type: string, enum: [queued, running, completed, failed, expired] }
+    AuditExport:
+      type: object
+      required: [id, state, unitNames, employeeName, fromDate, toDate, progressPercent, employeeCount, byteCount, sha256, requestedBy, createdAt, completedAt, expiresAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        state: { $ref: '#/components/schemas/AuditExportState' }
+        unitNames: { type: array, items: { type: string } }
+        employeeName: { type: string, nullable: true }
+        fromDate: { $ref: '#/components/schemas/CalendarDate' }
+        toDate: { $ref: '#/components/schemas/CalendarDate' }
+        progressPercent: { type: integer }
+        employeeCount: { type: integer, nullable: true }
+        byteCount: { type: integer, nullable: true }
+        sha256: { type: string, nullable: true }
+        requestedBy: { $ref: '#/components/schemas/UserReference' }
+        createdAt: { type: string, format: date-time }
+        completedAt: { type: string, format: date-time, nullable: true }
+        expiresAt: { type: string, format: date-time, nullable: true, description: 'When the ZIP is deleted.' }
+    AuditExportList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditExport' } }
+        nextCursor: { type: string, nullable: true }
+    ComplianceFindingKind: { type: string, enum: [missing_ppe, overdue_replacement, late_replacement, unconfirmed_delivery, disputed_delivery, not_returned, expired_certificate, missing_certificate, expired_document] }
+    ComplianceFindingSearchInput:
+      type: object
+      additionalProperties: false
+      required: [scope]
+      properties:
+        scope: { $ref: '#/components/schemas/AuditScopeInput' }
+        kind: { allOf: [{ $ref: '#/components/schemas/ComplianceFindingKind' }], description: 'Without it, only the counts are returned.' }
+        cursor: { type: string, maxLength: 2000 }
+        limit: { type: integer, minimum: 1, maximum: 200 }
+    ComplianceFinding:
+      type: object
+      required: [id, kind, employeeId, employeeName, unitId, deliveryId, ppeItemId, documentId, subject, date, lateDayCount]
+      properties:
+        id: { type: string, description: 'Unique within its kind.' }
+        kind: { $ref: '#/components/schemas/ComplianceFindingKind' }
+        employeeId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        employeeName: { type: string, nullable: true }
+        unitId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true, description: 'The current unit of the employee.' }
+        deliveryId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        ppeItemId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        documentId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        subject: { type: string, description: 'The item names or the document title.' }
+        date: { allOf: [{ $ref: '#/components/schemas/CalendarDate' }], nullable: true, description: 'The due, delivery, termination or expiry date.' }
+        lateDayCount: { type: integer, nullable: true }
+    ComplianceFindingCount:
+      type: object
+      required: [kind, count]
+      properties:
+        kind: { $ref: '#/components/schemas/ComplianceFindingKind' }
+        count: { type: integer }
+    ComplianceFindingList:
+      type: object
+      required: [items, nextCursor, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ComplianceFinding' } }
+        nextCursor: { type: string, nullable: true }
+        counts: { type: array, items: { $ref: '#/components/schemas/ComplianceFindingCount' }, description: 'One for each kind.' }

@@ -364,6 +364,125 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getPpeFilePdf: build.query<GetPpeFilePdfApiResponse, GetPpeFilePdfApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/employees/${queryArg.employeeId}/ppe-file.pdf`,
+        params: {
+          includeStatusReasons: queryArg.includeStatusReasons,
+        },
+      }),
+    }),
+    getDeliveryReceiptPdf: build.query<
+      GetDeliveryReceiptPdfApiResponse,
+      GetDeliveryReceiptPdfApiArg
+    >({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/deliveries/${queryArg.deliveryId}/receipt.pdf`,
+      }),
+    }),
+    listAcknowledgements: build.query<ListAcknowledgementsApiResponse, ListAcknowledgementsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/acknowledgements`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createAcknowledgement: build.mutation<
+      CreateAcknowledgementApiResponse,
+      CreateAcknowledgementApiArg
+    >({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/acknowledgements`,
+        method: 'POST',
+        body: queryArg.acknowledgementInput,
+      }),
+    }),
+    listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/documents`,
+        params: {
+          query: queryArg.query,
+          type: queryArg['type'],
+          ownerKind: queryArg.ownerKind,
+          unitId: queryArg.unitId,
+          employeeId: queryArg.employeeId,
+          ppeItemId: queryArg.ppeItemId,
+          archived: queryArg.archived,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createDocument: build.mutation<CreateDocumentApiResponse, CreateDocumentApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/documents`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/documents/${queryArg.documentId}`,
+      }),
+    }),
+    updateDocument: build.mutation<UpdateDocumentApiResponse, UpdateDocumentApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/documents/${queryArg.documentId}`,
+        method: 'PUT',
+        body: queryArg.documentUpdate,
+      }),
+    }),
+    createDocumentVersion: build.mutation<
+      CreateDocumentVersionApiResponse,
+      CreateDocumentVersionApiArg
+    >({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/documents/${queryArg.documentId}/versions`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    getDocumentFile: build.query<GetDocumentFileApiResponse, GetDocumentFileApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/documents/${queryArg.documentId}/versions/${queryArg.documentVersionId}/file`,
+      }),
+    }),
+    listAuditExports: build.query<ListAuditExportsApiResponse, ListAuditExportsApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/exports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createAuditExport: build.mutation<CreateAuditExportApiResponse, CreateAuditExportApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/exports`,
+        method: 'POST',
+        body: queryArg.auditExportInput,
+      }),
+    }),
+    getAuditExport: build.query<GetAuditExportApiResponse, GetAuditExportApiArg>({
+      query: queryArg => ({ url: `/companies/${queryArg.companyId}/exports/${queryArg.exportId}` }),
+    }),
+    getAuditExportFile: build.query<GetAuditExportFileApiResponse, GetAuditExportFileApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/exports/${queryArg.exportId}/file`,
+      }),
+    }),
+    searchComplianceFindings: build.mutation<
+      SearchComplianceFindingsApiResponse,
+      SearchComplianceFindingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/compliance-findings/search`,
+        method: 'POST',
+        body: queryArg.complianceFindingSearchInput,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -653,6 +772,111 @@ export type GetForecastWorkbookApiResponse = /** status 200 OK. */ Blob;
 export type GetForecastWorkbookApiArg = {
   companyId: Id;
   unitId?: Id;
+};
+export type GetPpeFilePdfApiResponse = /** status 200 OK. */ Blob;
+export type GetPpeFilePdfApiArg = {
+  companyId: Id;
+  employeeId: Id;
+  includeStatusReasons?: boolean;
+};
+export type GetDeliveryReceiptPdfApiResponse = /** status 200 OK. */ Blob;
+export type GetDeliveryReceiptPdfApiArg = {
+  companyId: Id;
+  deliveryId: Id;
+};
+export type ListAcknowledgementsApiResponse = /** status 200 OK. */ AcknowledgementVersionList;
+export type ListAcknowledgementsApiArg = {
+  companyId: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateAcknowledgementApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Acknowledgement
+  | /** status 201 Created. */ Acknowledgement;
+export type CreateAcknowledgementApiArg = {
+  companyId: Id;
+  acknowledgementInput: AcknowledgementInput;
+};
+export type ListDocumentsApiResponse = /** status 200 OK. */ DocumentList;
+export type ListDocumentsApiArg = {
+  companyId: Id;
+  query?: string;
+  type?: DocumentType;
+  ownerKind?: DocumentOwnerKind;
+  unitId?: Id;
+  employeeId?: Id;
+  ppeItemId?: Id;
+  archived?: boolean;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateDocumentApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Document
+  | /** status 201 Created. */ Document;
+export type CreateDocumentApiArg = {
+  companyId: Id;
+  body: {
+    document: DocumentInput;
+    /** PDF, JPEG or PNG of at most 20 MB, judged by its content. */
+    file: Blob;
+  };
+};
+export type GetDocumentApiResponse = /** status 200 OK. */ Document;
+export type GetDocumentApiArg = {
+  companyId: Id;
+  documentId: Id;
+};
+export type UpdateDocumentApiResponse = /** status 200 OK. */ Document;
+export type UpdateDocumentApiArg = {
+  companyId: Id;
+  documentId: Id;
+  documentUpdate: DocumentUpdate;
+};
+export type CreateDocumentVersionApiResponse =
+  | /** status 200 The id was already stored with the same content. */ Document
+  | /** status 201 Created. */ Document;
+export type CreateDocumentVersionApiArg = {
+  companyId: Id;
+  documentId: Id;
+  body: {
+    version: DocumentVersionInput;
+    /** PDF, JPEG or PNG of at most 20 MB, judged by its content. */
+    file: Blob;
+  };
+};
+export type GetDocumentFileApiResponse = /** status 200 OK. */ Blob;
+export type GetDocumentFileApiArg = {
+  companyId: Id;
+  documentId: Id;
+  documentVersionId: Id;
+};
+export type ListAuditExportsApiResponse = /** status 200 OK. */ AuditExportList;
+export type ListAuditExportsApiArg = {
+  companyId: Id;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateAuditExportApiResponse =
+  | /** status 200 The id was already stored with the same content. */ AuditExport
+  | /** status 201 Created. */ AuditExport;
+export type CreateAuditExportApiArg = {
+  companyId: Id;
+  auditExportInput: AuditExportInput;
+};
+export type GetAuditExportApiResponse = /** status 200 OK. */ AuditExport;
+export type GetAuditExportApiArg = {
+  companyId: Id;
+  exportId: Id;
+};
+export type GetAuditExportFileApiResponse = /** status 200 OK. */ Blob;
+export type GetAuditExportFileApiArg = {
+  companyId: Id;
+  exportId: Id;
+};
+export type SearchComplianceFindingsApiResponse = /** status 200 OK. */ ComplianceFindingList;
+export type SearchComplianceFindingsApiArg = {
+  companyId: Id;
+  complianceFindingSearchInput: ComplianceFindingSearchInput;
 };
 export type ApiError = {
   /** Stable identifier, such as employee_terminated. */
@@ -1274,4 +1498,147 @@ export type Forecast = {
   date: CalendarDate;
   /** The items with any quantity, by name. The periods start on `date`. */
   items: ForecastItem[];
+};
+export type AcknowledgementVersion = {
+  version: number;
+  text: string;
+  createdAt: string;
+};
+export type AcknowledgementVersionList = {
+  items: AcknowledgementVersion[];
+  nextCursor: string | null;
+  /** The default text in the language of the company. */
+  defaultText: string;
+};
+export type AcknowledgementInput = {
+  text: Note;
+};
+export type DocumentType =
+  'certificate' | 'training_record' | 'risk_assessment' | 'scanned_paper_file' | 'other';
+export type DocumentOwnerKind = 'company' | 'unit' | 'employee' | 'ppe_item';
+export type DocumentOwner = {
+  kind: DocumentOwnerKind;
+  id: Id;
+  name: string;
+};
+export type DocumentVersion = {
+  id: Id;
+  number: number;
+  contentType: string;
+  byteCount: number;
+  sha256: string;
+  uploadedAt: string;
+  uploadedBy: UserReference;
+};
+export type Document = {
+  id: Id;
+  title: string;
+  type: DocumentType;
+  owner: DocumentOwner;
+  expiryDate: CalendarDate | null;
+  archived: boolean;
+  createdAt: string;
+  /** Newest first. */
+  versions: DocumentVersion[];
+};
+export type DocumentList = {
+  items: Document[];
+  nextCursor: string | null;
+};
+export type DocumentInput = {
+  id: Id;
+  title: Name;
+  type: DocumentType;
+  unitId?: Id;
+  employeeId?: Id;
+  ppeItemId?: Id;
+  expiryDate?: CalendarDate | null;
+};
+export type DocumentUpdate = {
+  title: Name;
+  type: DocumentType;
+  expiryDate: CalendarDate | null;
+  archived: boolean;
+};
+export type DocumentVersionInput = {
+  id: Id;
+  /** Becomes the expiry date of the document. */
+  expiryDate: CalendarDate | null;
+};
+export type AuditExportState = 'queued' | 'running' | 'completed' | 'failed' | 'expired';
+export type AuditExport = {
+  id: Id;
+  state: AuditExportState;
+  unitNames: string[];
+  employeeName: string | null;
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+  progressPercent: number;
+  employeeCount: number | null;
+  byteCount: number | null;
+  sha256: string | null;
+  requestedBy: UserReference;
+  createdAt: string;
+  completedAt: string | null;
+  /** When the ZIP is deleted. */
+  expiresAt: string | null;
+};
+export type AuditExportList = {
+  items: AuditExport[];
+  nextCursor: string | null;
+};
+export type AuditScopeInput = {
+  unitIds?: Id[];
+  employeeId?: Id;
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+};
+export type AuditExportInput = {
+  id: Id;
+  scope: AuditScopeInput;
+  includeStatusReasons?: boolean;
+};
+export type ComplianceFindingKind =
+  | 'missing_ppe'
+  | 'overdue_replacement'
+  | 'late_replacement'
+  | 'unconfirmed_delivery'
+  | 'disputed_delivery'
+  | 'not_returned'
+  | 'expired_certificate'
+  | 'missing_certificate'
+  | 'expired_document';
+export type ComplianceFinding = {
+  /** Unique within its kind. */
+  id: string;
+  kind: ComplianceFindingKind;
+  employeeId: Id | null;
+  employeeName: string | null;
+  /** The current unit of the employee. */
+  unitId: Id | null;
+  deliveryId: Id | null;
+  ppeItemId: Id | null;
+  documentId: Id | null;
+  /** The item names or the document title. */
+  subject: string;
+  /** The due, delivery, termination or expiry date. */
+  date: CalendarDate | null;
+  lateDayCount: number | null;
+};
+export type ComplianceFindingCount = {
+  kind: ComplianceFindingKind;
+  count: number;
+};
+export type ComplianceFindingList = {
+  items: ComplianceFinding[];
+  nextCursor: string | null;
+  /** One for each kind. */
+  counts: ComplianceFindingCount[];
+};
+export type ComplianceFindingSearchInput = {
+  scope: AuditScopeInput;
+  /** Without it, only the counts are returned. */
+  kind?: ComplianceFindingKind;
+  cursor?: string;
+  limit?: number;
 };
