@@ -6,7 +6,11 @@ import { OFFLINE_ERROR } from './requestError';
 import { runAuthorizedTransport, type Transport } from './requests';
 
 const MIME_TYPES = {
+  jpg: 'image/jpeg',
+  pdf: 'application/pdf',
+  png: 'image/png',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  zip: 'application/zip',
 };
 
 export interface ServerFile extends Pick<ApiRequest, 'url' | 'params'> {
