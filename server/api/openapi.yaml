@@ -1255,6 +1255,61 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ComplianceFindingList' }
         default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/audit-log:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listAuditEntries
+      tags: [auditLog]
+      summary: List the audit log, newest first (admin).
+      description: >-
+        Both dates are inclusive, in the time zone of the company.
+      parameters:
+        - { name: userId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: entity, in: query, schema: { $ref: '#/components/schemas/AuditEntity' } }
+        - { name: fromDate, in: query, schema: { $ref: '#/components/schemas/CalendarDate' } }
+        - { name: toDate, in: query, schema: { $ref: '#/components/schemas/CalendarDate' } }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditEntryList' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/audit-log/users:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: listAuditUsers
+      tags: [auditLog]
+      summary: List the users who have an audit entry, by name (admin).
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditUserList' }
+        default: { $ref: '#/components/responses/Error' }
+  /companies/{companyId}/audit-log/verification:
+    parameters:
+      - { $ref: '#/components/parameters/CompanyId' }
+    get:
+      operationId: verifyAuditLog
+      tags: [auditLog]
+      summary: Verify the records and files against the audit log (admin). It stores nothing.
+      description: >-
+        One request works for about two seconds. While state is running, repeat it with nextCursor.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditVerification' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -2488,3 +2543,71 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/ComplianceFinding' } }
         nextCursor: { type: string, nullable: true }
         counts: { type: array, items: { $ref: '#/components/schemas/ComplianceFindingCount' }, description: 'One for each kind.' }
+    AuditEntity: { type: string, enum: [delivery, return, status_change, confirmation_link, employee, ppe_item, kit, document, acknowledgement, invitation, unit, company, audit_export] }
+    AuditTarget:
+      type: object
+      description: The ids that open the record. Those that do not apply are null.
+      required: [employeeId, deliveryId, ppeItemId, kitId, documentId]
+      properties:
+        employeeId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        deliveryId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        ppeItemId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        kitId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        documentId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+    AuditEntry:
+      type: object
+      required: [sequence, at, user, device, entity, entityId, action, description, target]
+      properties:
+        sequence: { type: integer, format: int64 }
+        at: { type: string, format: date-time }
+        user: { allOf: [{ $ref: '#/components/schemas/UserReference' }], nullable: true, description: 'Null for the daily job and for a confirmation link.' }
+        device: { type: string, description: 'Empty when unknown.' }
+        entity: { $ref: '#/components/schemas/AuditEntity' }
+        entityId: { type: string }
+        action: { type: string, description: 'A verb, such as create, update or void.' }
+        description: { type: string, description: 'A sentence in the language of the request.' }
+        target: { $ref: '#/components/schemas/AuditTarget' }
+    AuditEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        nextCursor: { type: string, nullable: true }
+    AuditUserList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/UserReference' } }
+    AuditVerificationState: { type: string, enum: [running, passed, failed] }
+    AuditProblemKind: { type: string, enum: [record_modified, record_deleted, record_inserted, file_modified, file_missing, entry_modified, entry_missing, head_mismatch] }
+    AuditRecordType: { type: string, enum: [delivery, delivery_line, delivery_revision, return, status_change, document, document_version, acknowledgement, audit_entry] }
+    AuditProblem:
+      type: object
+      required: [kind, recordType, recordId, sequence, description, target]
+      properties:
+        kind: { $ref: '#/components/schemas/AuditProblemKind' }
+        recordType: { $ref: '#/components/schemas/AuditRecordType' }
+        recordId: { type: string, description: 'The id, the version of an acknowledgement, or the sequence of an entry.' }
+        sequence: { type: integer, format: int64, nullable: true, description: 'The latest entry of the record. Null for an inserted record.' }
+        description: { type: string, description: 'A sentence in the language of the request.' }
+        target: { $ref: '#/components/schemas/AuditTarget' }
+    AuditChainHead:
+      type: object
+      required: [sequence, hash]
+      properties:
+        sequence: { type: integer, format: int64 }
+        hash: { type: string }
+    AuditVerification:
+      type: object
+      description: The counts are cumulative over the requests of one verification.
+      required: [state, progressPercent, nextCursor, entryCount, recordCount, fileCount, head, checkedAt, problem]
+      properties:
+        state: { $ref: '#/components/schemas/AuditVerificationState' }
+        progressPercent: { type: integer }
+        nextCursor: { type: string, nullable: true, description: 'Set while state is running.' }
+        entryCount: { type: integer, format: int64 }
+        recordCount: { type: integer }
+        fileCount: { type: integer }
+        head: { $ref: '#/components/schemas/AuditChainHead' }
+        checkedAt: { type: string, format: date-time }
+        problem: { allOf: [{ $ref: '#/components/schemas/AuditProblem' }], nullable: true, description: 'The first bad record. Set when state is failed.' }

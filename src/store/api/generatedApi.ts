@@ -483,6 +483,30 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.complianceFindingSearchInput,
       }),
     }),
+    listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/audit-log`,
+        params: {
+          userId: queryArg.userId,
+          entity: queryArg.entity,
+          fromDate: queryArg.fromDate,
+          toDate: queryArg.toDate,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listAuditUsers: build.query<ListAuditUsersApiResponse, ListAuditUsersApiArg>({
+      query: queryArg => ({ url: `/companies/${queryArg.companyId}/audit-log/users` }),
+    }),
+    verifyAuditLog: build.query<VerifyAuditLogApiResponse, VerifyAuditLogApiArg>({
+      query: queryArg => ({
+        url: `/companies/${queryArg.companyId}/audit-log/verification`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -877,6 +901,25 @@ export type SearchComplianceFindingsApiResponse = /** status 200 OK. */ Complian
 export type SearchComplianceFindingsApiArg = {
   companyId: Id;
   complianceFindingSearchInput: ComplianceFindingSearchInput;
+};
+export type ListAuditEntriesApiResponse = /** status 200 OK. */ AuditEntryList;
+export type ListAuditEntriesApiArg = {
+  companyId: Id;
+  userId?: Id;
+  entity?: AuditEntity;
+  fromDate?: CalendarDate;
+  toDate?: CalendarDate;
+  cursor?: string;
+  limit?: number;
+};
+export type ListAuditUsersApiResponse = /** status 200 OK. */ AuditUserList;
+export type ListAuditUsersApiArg = {
+  companyId: Id;
+};
+export type VerifyAuditLogApiResponse = /** status 200 OK. */ AuditVerification;
+export type VerifyAuditLogApiArg = {
+  companyId: Id;
+  cursor?: string;
 };
 export type ApiError = {
   /** Stable identifier, such as employee_terminated. */
@@ -1641,4 +1684,95 @@ export type ComplianceFindingSearchInput = {
   kind?: ComplianceFindingKind;
   cursor?: string;
   limit?: number;
+};
+export type AuditEntity =
+  | 'delivery'
+  | 'return'
+  | 'status_change'
+  | 'confirmation_link'
+  | 'employee'
+  | 'ppe_item'
+  | 'kit'
+  | 'document'
+  | 'acknowledgement'
+  | 'invitation'
+  | 'unit'
+  | 'company'
+  | 'audit_export';
+export type AuditTarget = {
+  employeeId: Id | null;
+  deliveryId: Id | null;
+  ppeItemId: Id | null;
+  kitId: Id | null;
+  documentId: Id | null;
+};
+export type AuditEntry = {
+  sequence: number;
+  at: string;
+  /** Null for the daily job and for a confirmation link. */
+  user: UserReference | null;
+  /** Empty when unknown. */
+  device: string;
+  entity: AuditEntity;
+  entityId: string;
+  /** A verb, such as create, update or void. */
+  action: string;
+  /** A sentence in the language of the request. */
+  description: string;
+  target: AuditTarget;
+};
+export type AuditEntryList = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type AuditUserList = {
+  items: UserReference[];
+};
+export type AuditVerificationState = 'running' | 'passed' | 'failed';
+export type AuditChainHead = {
+  sequence: number;
+  hash: string;
+};
+export type AuditProblemKind =
+  | 'record_modified'
+  | 'record_deleted'
+  | 'record_inserted'
+  | 'file_modified'
+  | 'file_missing'
+  | 'entry_modified'
+  | 'entry_missing'
+  | 'head_mismatch';
+export type AuditRecordType =
+  | 'delivery'
+  | 'delivery_line'
+  | 'delivery_revision'
+  | 'return'
+  | 'status_change'
+  | 'document'
+  | 'document_version'
+  | 'acknowledgement'
+  | 'audit_entry';
+export type AuditProblem = {
+  kind: AuditProblemKind;
+  recordType: AuditRecordType;
+  /** The id, the version of an acknowledgement, or the sequence of an entry. */
+  recordId: string;
+  /** The latest entry of the record. Null for an inserted record. */
+  sequence: number | null;
+  /** A sentence in the language of the request. */
+  description: string;
+  target: AuditTarget;
+};
+export type AuditVerification = {
+  state: AuditVerificationState;
+  progressPercent: number;
+  /** Set while state is running. */
+  nextCursor: string | null;
+  entryCount: number;
+  recordCount: number;
+  fileCount: number;
+  head: AuditChainHead;
+  checkedAt: string;
+  /** The first bad record. Set when state is failed. */
+  problem: AuditProblem | null;
 };
