@@ -53,6 +53,7 @@ linters:
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
@@ -78,6 +79,7 @@ linters:
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
@@ -99,6 +101,7 @@ linters:
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
@@ -112,6 +115,7 @@ linters:
             - '**/internal/snapshot/**'
             - '**/internal/timeline/**'
             - '**/internal/forecast/**'
+            - '**/internal/compliance/**'
             - '**/internal/confirmationpage/**'
             - '**/internal/export/**'
             - '**/internal/importer/**'

@@ -16,6 +16,9 @@ import (
 )
 
 const (
+	// The bounds keep the period inside the range of a DATETIME column.
+	minYear, maxYear = 1900, 2999
+
 	// The status at the start of fromDate is the result of the last earlier change, or else the
 	// origin of the first change, or else the current status.
 	wasEmployed = `(employee.hire_date IS NULL OR employee.hire_date <= @toDate) AND COALESCE(
@@ -60,13 +63,13 @@ type Scope struct {
 
 // LoadScope validates input, which is the property "scope" of a request body. It returns a 422
 // error at the field for units together with an employee, for an id that company does not have,
-// and for a fromDate after toDate. The caller checks permissions.
+// and for an invalid period. The caller checks permissions.
 func LoadScope(db *gorm.DB, company model.Company, input apitypes.AuditScopeInput) (Scope, error) {
 	if input.UnitIds != nil && input.EmployeeID != nil {
 		return Scope{}, apperror.InvalidField("scope.employeeId", "scope_units_and_employee")
 	}
-	if input.FromDate.After(input.ToDate) {
-		return Scope{}, apperror.InvalidField("scope.toDate", "scope_period_reversed")
+	if err := validatePeriod(input.FromDate, input.ToDate); err != nil {
+		return Scope{}, err
 	}
 	location := company.GetLocation()
 	scope := Scope{
@@ -89,10 +92,23 @@ func LoadScope(db *gorm.DB, company model.Company, input apitypes.AuditScopeInpu
 	storedIDs := scope.GetUnitIDs()
 	for index, unitID := range *input.UnitIds {
 		if !slices.Contains(storedIDs, unitID) {
-			return Scope{}, apperror.InvalidField(fmt.Sprintf("scope.unitIds.%d", index), "scope_unit_not_found")
+			return Scope{}, apperror.InvalidField(fmt.Sprintf("scope.unitIds.%d", index), "unit_not_found")
 		}
 	}
 	return scope, nil
+}
+
+func validatePeriod(fromDate, toDate civil.Date) error {
+	yearRange := map[string]any{"MinYear": minYear, "MaxYear": maxYear}
+	switch {
+	case fromDate.GetStartTime(time.UTC).Year() < minYear:
+		return apperror.InvalidField("scope.fromDate", "scope_year_out_of_range").WithData(yearRange)
+	case toDate.GetStartTime(time.UTC).Year() > maxYear:
+		return apperror.InvalidField("scope.toDate", "scope_year_out_of_range").WithData(yearRange)
+	case fromDate.After(toDate):
+		return apperror.InvalidField("scope.toDate", "scope_period_reversed")
+	}
+	return nil
 }
 
 // GetUnitIDs returns the ids of Units.
@@ -108,23 +124,26 @@ func (s Scope) GetUnitIDs() []string {
 // selected employee, or those of the selected units who were employed at some time in the period,
 // have a record in it, or still hold PPE. Add Select, Order and Limit, or use it as a subquery.
 func (s Scope) SelectEmployees(db *gorm.DB) *gorm.DB {
-	query := db.Table("employees employee").Where(s.getSelectionFilter(), s.getArguments())
+	query := db.Table("employees employee").Where("employee.company_id = ?", s.Company.ID)
 	if s.Employee != nil {
-		return query
+		return query.Where("employee.id = ?", s.Employee.ID)
+	}
+	if len(s.Units) > 0 {
+		query = query.Where("employee.unit_id IN ?", s.GetUnitIDs())
 	}
 	return query.Where("("+wasEmployed+") OR "+hasRecord+" OR "+hasLineInUse, s.getArguments())
 }
 
-// getSelectionFilter returns the condition on the alias "employee" without the period. It is
-// enough for a query of records in the period or lines in use, which put their employee in scope.
-func (s Scope) getSelectionFilter() string {
+// getEmployeeFilter returns the condition that column holds the id of a selected employee. It
+// ignores the period, since a record in the period or a line in use puts its employee in scope.
+func (s Scope) getEmployeeFilter(column string) string {
 	switch {
 	case s.Employee != nil:
-		return "employee.company_id = @companyID AND employee.id = @employeeID"
+		return column + " = @employeeID"
 	case len(s.Units) > 0:
-		return "employee.company_id = @companyID AND employee.unit_id IN @unitIDs"
+		return column + " IN (SELECT id FROM employees WHERE company_id = @companyID AND unit_id IN @unitIDs)"
 	default:
-		return "employee.company_id = @companyID"
+		return "TRUE"
 	}
 }
 

@@ -15,6 +15,7 @@ import (
 	"gearproof/server/internal/alert"
 	"gearproof/server/internal/catalog"
 	"gearproof/server/internal/company"
+	"gearproof/server/internal/compliance"
 	"gearproof/server/internal/delivery"
 	"gearproof/server/internal/employee"
 	"gearproof/server/internal/filestore"
@@ -54,6 +55,7 @@ type handlers struct {
 	kits         kit.Service
 	deliveries   delivery.Service
 	alerts       alert.Service
+	compliance   compliance.Service
 	forecasts    forecast.Service
 	inbox        notification.Service
 	snapshots    snapshot.Service
@@ -71,6 +73,7 @@ func newHandlers(dependencies Dependencies) *handlers {
 		kits:         kit.Service{DB: db, Clock: clock},
 		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
 		alerts:       alert.Service{DB: db, Clock: clock},
+		compliance:   compliance.Service{DB: db, Clock: clock},
 		forecasts:    forecast.Service{DB: db, Clock: clock},
 		inbox:        notification.Service{DB: db, Clock: clock},
 		snapshots:    snapshot.Service{DB: db, Clock: clock},
