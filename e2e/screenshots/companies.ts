@@ -55,7 +55,7 @@ test('archived company', async ({ page, plant, saveScreenshot }) => {
 });
 
 test('loading and error', async ({ page, plant, saveScreenshot }) => {
-  const companiesUrl = /\/companies\?limit/;
+  const companiesUrl = /\/companies\?limit=200/;
   // A handler that never responds keeps the request pending.
   await page.route(companiesUrl, () => {});
   await signIn(page, plant.admin);
