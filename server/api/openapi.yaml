@@ -1378,7 +1378,7 @@ components:
     LineState: { type: string, enum: [in_use, returned, replaced] }
     ReturnReason: { type: string, enum: [worn, damaged, lost, expired, termination] }
     ReturnCondition: { type: string, enum: [good, worn, unusable] }
-    AlertKind: { type: string, enum: [replacement_due, certificate_expiry] }
+    AlertKind: { type: string, enum: [replacement_due, certificate_expiry, document_expiry] }
     AlertState: { type: string, enum: [open, resolved] }
     AlertUrgency: { type: string, enum: [overdue, upcoming] }
     TimelineEntryKind: { type: string, enum: [delivery, return, status_change, assignment_change] }
@@ -2148,8 +2148,17 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         status: { $ref: '#/components/schemas/EmployeeStatus' }
+    AlertDocument:
+      type: object
+      required: [id, title, type]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title: { type: string }
+        type: { $ref: '#/components/schemas/DocumentType' }
+
     Alert:
       type: object
+      description: Only document_expiry has document, and its ppeItemId, itemName, category and certificateNo are null.
       required:
         [
           id,
@@ -2172,20 +2181,21 @@ components:
         refId:
           {
             allOf: [{ $ref: '#/components/schemas/Id' }],
-            description: 'The line for replacement_due, the item for certificate_expiry.',
+            description: 'The line for replacement_due, the item for certificate_expiry, the document for document_expiry.',
           }
         dueDate: { $ref: '#/components/schemas/CalendarDate' }
         state: { $ref: '#/components/schemas/AlertState' }
         notifiedAt: { type: string, format: date-time, nullable: true }
-        ppeItemId: { $ref: '#/components/schemas/Id' }
-        itemName: { type: string }
-        category: { $ref: '#/components/schemas/PpeCategory' }
-        certificateNo: { type: string }
+        ppeItemId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        itemName: { type: string, nullable: true }
+        category: { allOf: [{ $ref: '#/components/schemas/PpeCategory' }], nullable: true }
+        certificateNo: { type: string, nullable: true }
+        document: { $ref: '#/components/schemas/AlertDocument' }
         employee:
           {
             allOf: [{ $ref: '#/components/schemas/AlertEmployee' }],
             nullable: true,
-            description: 'Null for certificate_expiry.',
+            description: 'Null for certificate_expiry and for a document that no employee owns.',
           }
     AlertList:
       type: object
@@ -2201,10 +2211,11 @@ components:
         upcoming: { type: integer }
     AlertCounts:
       type: object
-      required: [replacementDue, certificateExpiry]
+      required: [replacementDue, certificateExpiry, documentExpiry]
       properties:
         replacementDue: { $ref: '#/components/schemas/UrgencyCounts' }
         certificateExpiry: { $ref: '#/components/schemas/UrgencyCounts' }
+        documentExpiry: { $ref: '#/components/schemas/UrgencyCounts' }
 
     Forecast:
       type: object

@@ -52,7 +52,7 @@ func TestReplacementAlert_OpensOnlyWithinLeadDays(t *testing.T) {
 	require.Len(t, alerts, 1)
 	assert.Equal(t, apitypes.Alert{
 		ID: alerts[0].ID, CompanyID: f.ID, Kind: "replacement_due", RefID: line.ID, DueDate: *line.DueReplaceDate, State: "open",
-		PpeItemID: line.PpeItemID, ItemName: "Gloves", Category: "hands", CertificateNo: "12345",
+		PpeItemID: &line.PpeItemID, ItemName: new("Gloves"), Category: new(apitypes.PpeCategoryHands), CertificateNo: new("12345"),
 		Employee: &apitypes.AlertEmployee{ID: f.employee.ID, Name: "Maria", Status: "active"},
 	}, alerts[0])
 }

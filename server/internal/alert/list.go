@@ -22,7 +22,9 @@ type Service struct {
 	Clock model.Clock
 }
 
-var allKinds = []apitypes.AlertKind{apitypes.AlertKindReplacementDue, apitypes.AlertKindCertificateExpiry}
+var allKinds = []apitypes.AlertKind{
+	apitypes.AlertKindReplacementDue, apitypes.AlertKindCertificateExpiry, apitypes.AlertKindDocumentExpiry,
+}
 
 type alertRow struct {
 	ID             string
@@ -31,10 +33,12 @@ type alertRow struct {
 	DueDate        civil.Date
 	State          apitypes.AlertState
 	NotifiedAt     *time.Time
-	PpeItemID      string
-	ItemName       string
-	Category       apitypes.PpeCategory
-	CertificateNo  string
+	PpeItemID      *string
+	ItemName       *string
+	Category       *apitypes.PpeCategory
+	CertificateNo  *string
+	DocumentTitle  string
+	DocumentType   apitypes.DocumentType
 	EmployeeID     *string
 	EmployeeName   string
 	EmployeeStatus apitypes.EmployeeStatus
@@ -51,7 +55,7 @@ func (s *Service) ListAlerts(
 	if params.Kind != nil {
 		kinds = []apitypes.AlertKind{*params.Kind}
 	}
-	// Each kind is read in the order of an index. One query for both would sort every alert.
+	// Each kind is read in the order of an index. One query for all would sort every alert.
 	var rows []alertRow
 	for _, kind := range kinds {
 		kindRows, err := s.findAlerts(ctx, actor, kind, params)
@@ -94,18 +98,22 @@ func (s *Service) CountAlerts(ctx context.Context, actor model.Actor, unitID *st
 	return apitypes.AlertCounts{
 		ReplacementDue:    countsByKind[apitypes.AlertKindReplacementDue],
 		CertificateExpiry: countsByKind[apitypes.AlertKindCertificateExpiry],
+		DocumentExpiry:    countsByKind[apitypes.AlertKindDocumentExpiry],
 	}, nil
 }
 
 func (s *Service) filterAlerts(
 	ctx context.Context, actor model.Actor, kind apitypes.AlertKind, state apitypes.AlertState, unitID *string,
 ) *gorm.DB {
-	query := s.DB.WithContext(ctx).Where("company_id = ? AND state = ?", actor.CompanyID, state)
+	query := s.DB.WithContext(ctx).Where("company_id = ? AND kind = ? AND state = ?", actor.CompanyID, kind, state)
 	if unitID != nil && kind == apitypes.AlertKindReplacementDue {
-		// Only replacement alerts have a unit.
-		return query.Table("alerts FORCE INDEX (alerts_unit_due_date)").Where("unit_id = ?", *unitID)
+		return query.Table("alerts FORCE INDEX (alerts_unit_kind_due_date)").Where("unit_id = ?", *unitID)
 	}
-	return query.Table("alerts FORCE INDEX (alerts_kind_due_date)").Where("kind = ?", kind)
+	if unitID != nil && kind == apitypes.AlertKindDocumentExpiry {
+		// A document of the company or of an item concerns every unit, as a certificate does.
+		query = query.Where("unit_id = ? OR unit_id IS NULL", *unitID)
+	}
+	return query.Table("alerts FORCE INDEX (alerts_kind_due_date)")
 }
 
 func (s *Service) findAlerts(
@@ -134,11 +142,14 @@ func (s *Service) findAlerts(
 			COALESCE(line.item_name, item.name) AS item_name,
 			COALESCE(line.category, item.category) AS category,
 			COALESCE(line.certificate_no, item.certificate_no) AS certificate_no,
-			employee.name AS employee_name, employee.status AS employee_status
+			employee.name AS employee_name, employee.status AS employee_status,
+			document.title AS document_title, document.type AS document_type
 		FROM (?) alert
-		STRAIGHT_JOIN ppe_items item ON item.company_id = alert.company_id AND item.id = alert.ppe_item_id
+		LEFT JOIN ppe_items item ON item.company_id = alert.company_id AND item.id = alert.ppe_item_id
 		LEFT JOIN delivery_lines line ON line.company_id = alert.company_id AND line.id = alert.ref_id
 			AND alert.kind = 'replacement_due'
+		LEFT JOIN documents document ON document.company_id = alert.company_id AND document.id = alert.ref_id
+			AND alert.kind = 'document_expiry'
 		LEFT JOIN employees employee ON employee.company_id = alert.company_id AND employee.id = alert.employee_id`,
 		page).Scan(&rows).Error
 	if err != nil {
@@ -152,6 +163,9 @@ func (r alertRow) toAPI(companyID string) apitypes.Alert {
 		ID: r.ID, CompanyID: companyID, Kind: r.Kind, RefID: r.RefID, DueDate: r.DueDate, State: r.State,
 		NotifiedAt: r.NotifiedAt, PpeItemID: r.PpeItemID, ItemName: r.ItemName, Category: r.Category,
 		CertificateNo: r.CertificateNo,
+	}
+	if r.Kind == apitypes.AlertKindDocumentExpiry {
+		alert.Document = &apitypes.AlertDocument{ID: r.RefID, Title: r.DocumentTitle, Type: r.DocumentType}
 	}
 	if r.EmployeeID != nil {
 		alert.Employee = &apitypes.AlertEmployee{ID: *r.EmployeeID, Name: r.EmployeeName, Status: r.EmployeeStatus}

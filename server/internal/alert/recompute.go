@@ -1,8 +1,9 @@
-// Package alert decides which replacement and certificate alerts are open, and lists them.
+// Package alert decides which replacement, certificate and document alerts are open, and lists them.
 package alert
 
 import (
 	"fmt"
+	"slices"
 
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/auditlog"
@@ -11,24 +12,31 @@ import (
 )
 
 // An alert whose date changed must be resolved before its successor is opened.
-var allStatements = []string{
-	resolveReplacementAlerts, openReplacementAlerts, resolveCertificateAlerts, openCertificateAlerts,
-}
+var (
+	replacementStatements = []string{resolveReplacementAlerts, openReplacementAlerts}
+	certificateStatements = []string{resolveCertificateAlerts, openCertificateAlerts}
+	documentStatements    = []string{resolveDocumentAlerts, openDocumentAlerts}
+)
 
 // RecomputeCompany brings every alert of the company up to date. It reads the lead days, time
 // zone and archived flag from tx.Company, so assign an edited company to it first.
 func RecomputeCompany(tx *auditlog.Transaction) error {
-	return recompute(tx, "TRUE", nil, allStatements...)
+	return recompute(tx, "TRUE", nil, slices.Concat(replacementStatements, certificateStatements, documentStatements)...)
 }
 
 // RecomputeItem brings the alerts of one catalog item and of its lines up to date.
 func RecomputeItem(tx *auditlog.Transaction, ppeItemID string) error {
-	return recompute(tx, "item.id IN @ids", []string{ppeItemID}, allStatements...)
+	return recompute(tx, "item.id IN @ids", []string{ppeItemID}, slices.Concat(replacementStatements, certificateStatements)...)
 }
 
-// RecomputeEmployee brings the alerts of one employee's lines up to date after a status change.
+// RecomputeEmployee brings the alerts of one employee's lines and documents up to date after a status change.
 func RecomputeEmployee(tx *auditlog.Transaction, employeeID string) error {
-	return recompute(tx, "employee.id IN @ids", []string{employeeID}, resolveReplacementAlerts, openReplacementAlerts)
+	return recompute(tx, "employee.id IN @ids", []string{employeeID}, slices.Concat(replacementStatements, documentStatements)...)
+}
+
+// RecomputeDocument brings the alert of one document up to date.
+func RecomputeDocument(tx *auditlog.Transaction, documentID string) error {
+	return recompute(tx, "document.id IN @ids", []string{documentID}, documentStatements...)
 }
 
 // RecomputeLines brings the alerts of lines, as just stored, and of their items up to date.

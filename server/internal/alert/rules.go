@@ -1,6 +1,6 @@
 package alert
 
-// The two conditions are the only definition of when an alert is open. Each is used by one
+// The three conditions are the only definition of when an alert is open. Each is used by one
 // statement that opens the missing alerts and one that resolves the obsolete ones. A statement
 // ends in AND, to which recompute appends the filter of its scope.
 const (
@@ -14,6 +14,12 @@ const (
 		AND (SELECT 1 FROM delivery_lines line
 			WHERE line.company_id = item.company_id AND line.ppe_item_id = item.id AND line.state = 'in_use'
 			LIMIT 1) IS NOT NULL`
+
+	isDocumentExpiring = `NOT @isArchived AND document.archived = FALSE
+		AND document.expiry_date <= CAST(@today AS DATE) + INTERVAL @leadDays DAY
+		AND NOT (employee.status <=> 'terminated')`
+
+	documentEmployee = `employees employee ON employee.company_id = document.company_id AND employee.id = document.employee_id`
 
 	openItemAlert = `alerts alert ON alert.company_id = item.company_id AND alert.kind = 'certificate_expiry'
 		AND alert.is_open = TRUE AND alert.ref_id = item.id`
@@ -51,4 +57,19 @@ const (
 	resolveCertificateAlerts = `UPDATE ppe_items item JOIN ` + openItemAlert + setResolved + `
 		WHERE item.company_id = @companyID
 			AND (alert.due_date = item.certificate_expiry AND ` + isCertificateExpiring + `) IS NOT TRUE AND `
+
+	openDocumentAlerts = insertAlerts + `
+		SELECT document.company_id, UUID(), 'document_expiry', document.id, NULL, employee.id,
+			COALESCE(employee.unit_id, document.unit_id), document.expiry_date, 'open', @now
+		FROM documents document
+		LEFT JOIN ` + documentEmployee + `
+		LEFT JOIN alerts alert ON alert.company_id = document.company_id AND alert.kind = 'document_expiry'
+			AND alert.is_open = TRUE AND alert.ref_id = document.id
+		WHERE document.company_id = @companyID AND alert.id IS NULL AND ` + isDocumentExpiring + ` AND `
+
+	resolveDocumentAlerts = `UPDATE alerts alert
+		JOIN documents document ON document.company_id = alert.company_id AND document.id = alert.ref_id
+		LEFT JOIN ` + documentEmployee + setResolved + `
+		WHERE alert.company_id = @companyID AND alert.kind = 'document_expiry' AND alert.is_open = TRUE
+			AND (alert.due_date = document.expiry_date AND ` + isDocumentExpiring + `) IS NOT TRUE AND `
 )

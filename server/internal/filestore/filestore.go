@@ -58,6 +58,15 @@ func (s *Store) ReadFile(companyID, hash string) ([]byte, error) {
 	return content, nil
 }
 
+// OpenFile opens the file with hash for streaming. The caller closes it.
+func (s *Store) OpenFile(companyID, hash string) (*os.File, error) {
+	file, err := os.Open(s.getPath(companyID, hash))
+	if err != nil {
+		return nil, fmt.Errorf("open file %s: %w", hash, err)
+	}
+	return file, nil
+}
+
 // CheckExists returns an error unless the file with hash is stored.
 func (s *Store) CheckExists(companyID, hash string) error {
 	if _, err := os.Stat(s.getPath(companyID, hash)); err != nil {

@@ -1413,8 +1413,15 @@ export type ReturnInput = {
   condition?: ReturnCondition | null;
   returnedAt: string;
 };
-export type AlertKind = 'replacement_due' | 'certificate_expiry';
+export type AlertKind = 'replacement_due' | 'certificate_expiry' | 'document_expiry';
 export type AlertState = 'open' | 'resolved';
+export type DocumentType =
+  'certificate' | 'training_record' | 'risk_assessment' | 'scanned_paper_file' | 'other';
+export type AlertDocument = {
+  id: Id;
+  title: string;
+  type: DocumentType;
+};
 export type AlertEmployee = {
   id: Id;
   name: string;
@@ -1424,16 +1431,17 @@ export type Alert = {
   id: Id;
   companyId: Id;
   kind: AlertKind;
-  /** The line for replacement_due, the item for certificate_expiry. */
+  /** The line for replacement_due, the item for certificate_expiry, the document for document_expiry. */
   refId: Id;
   dueDate: CalendarDate;
   state: AlertState;
   notifiedAt: string | null;
-  ppeItemId: Id;
-  itemName: string;
-  category: PpeCategory;
-  certificateNo: string;
-  /** Null for certificate_expiry. */
+  ppeItemId: Id | null;
+  itemName: string | null;
+  category: PpeCategory | null;
+  certificateNo: string | null;
+  document?: AlertDocument;
+  /** Null for certificate_expiry and for a document that no employee owns. */
   employee: AlertEmployee | null;
 };
 export type AlertList = {
@@ -1448,6 +1456,7 @@ export type UrgencyCounts = {
 export type AlertCounts = {
   replacementDue: UrgencyCounts;
   certificateExpiry: UrgencyCounts;
+  documentExpiry: UrgencyCounts;
 };
 export type ConfirmationInput = {
   /** The revision that the employee saw. */
@@ -1556,8 +1565,6 @@ export type AcknowledgementVersionList = {
 export type AcknowledgementInput = {
   text: Note;
 };
-export type DocumentType =
-  'certificate' | 'training_record' | 'risk_assessment' | 'scanned_paper_file' | 'other';
 export type DocumentOwnerKind = 'company' | 'unit' | 'employee' | 'ppe_item';
 export type DocumentOwner = {
   kind: DocumentOwnerKind;
