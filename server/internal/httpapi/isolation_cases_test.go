@@ -37,6 +37,9 @@ type isolationCase struct {
 	parameterKinds map[string]string
 	// signedPartName makes body the JSON part of a multipart form with a signature.
 	signedPartName string
+	// exclusivePaths lists the id fields of body that exclude each other. A request has the one
+	// under test, or else the first.
+	exclusivePaths []string
 }
 
 var (
@@ -50,6 +53,10 @@ var (
 		"ppeItemId": storedID("ppeItemId"), "alternativePpeItemIds": []storedID{"alternativePpeItemId"},
 		"quantity": 1, "replaceIntervalDays": nil,
 	}}}
+	scopeBody = object{
+		"unitIds": []storedID{"unitId"}, "employeeId": storedID("employeeId"), "fromDate": "2027-01-01", "toDate": "2027-03-31",
+	}
+	scopePaths      = []string{"scope.unitIds.0", "scope.employeeId"}
 	pendingDelivery = map[string]string{"deliveryId": "pendingDeliveryId"}
 	voidBody        = object{"reason": "Mistake"}
 )
@@ -91,9 +98,11 @@ var isolationCases = map[string]isolationCase{
 		"id": generatedID("deliveryId"), "employeeId": storedID("employeeId"), "deliveredAt": apitest.StartTime, "confirmMethod": "online",
 		"lines": lineBodies,
 	}},
-	"getDelivery":          {employeeAccess: ownRecordAccess},
-	"getDeliverySignature": {employeeAccess: ownRecordAccess},
-	"voidDelivery":         {body: voidBody},
+	"getDelivery":           {employeeAccess: ownRecordAccess},
+	"getDeliverySignature":  {employeeAccess: ownRecordAccess},
+	"getDeliveryReceiptPdf": {employeeAccess: ownRecordAccess},
+	"getPpeFilePdf":         {employeeAccess: ownRecordAccess},
+	"voidDelivery":          {body: voidBody},
 	"confirmDelivery": {
 		body: object{"revision": 1}, parameterKinds: pendingDelivery, employeeAccess: ownRecordAccess, isEmployeeOnly: true,
 	},
@@ -115,6 +124,8 @@ var isolationCases = map[string]isolationCase{
 
 	"getForecast":         {},
 	"getForecastWorkbook": {},
+
+	"searchComplianceFindings": {body: object{"scope": scopeBody, "kind": "unconfirmed_delivery"}, exclusivePaths: scopePaths},
 }
 
 // tenant is a company with one record of each kind, all of one employee.

@@ -164,9 +164,29 @@ func (o companyOperation) sendRequest(t *testing.T, client *apitest.Client, targ
 	var body any
 	if o.body != nil {
 		body = replaceIDs(o.body, "", getID)
+		o.deleteExcludedFields(body, overrides)
 	}
 	if o.signedPartName != "" {
 		body = target.server.NewSignedBody(o.signedPartName, body, target.server.NewSignatureImage())
 	}
 	return client.Send(o.method, path+"?"+query.Encode(), body)
+}
+
+// deleteExcludedFields leaves in body only one of exclusivePaths.
+func (o companyOperation) deleteExcludedFields(body any, overrides map[idField]string) {
+	keptIndex := 0
+	for field := range overrides {
+		keptIndex = max(keptIndex, slices.Index(o.exclusivePaths, field.name))
+	}
+	for index, path := range o.exclusivePaths {
+		if index == keptIndex {
+			continue
+		}
+		names := strings.Split(strings.TrimSuffix(path, ".0"), ".")
+		parent := body.(object)
+		for _, name := range names[:len(names)-1] {
+			parent = parent[name].(object)
+		}
+		delete(parent, names[len(names)-1])
+	}
 }
