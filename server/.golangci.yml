@@ -38,6 +38,7 @@ linters:
             - '**/internal/onetimecode/**'
             - '**/internal/throttle/**'
             - '**/internal/spreadsheet/**'
+            - '**/internal/pdf/**'
           deny:
             - { pkg: gearproof/server/internal/auditlog, desc: it is in layer 2 }
             - { pkg: gearproof/server/internal/alert, desc: it is in layer 2 }
@@ -49,9 +50,12 @@ linters:
             - { pkg: gearproof/server/internal/catalog, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/kit, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/delivery, desc: it is in layer 3 }
+            - { pkg: gearproof/server/internal/report, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/document, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/audittrail, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/auditverification, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
@@ -59,6 +63,7 @@ linters:
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/dailyjob, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/filecleanup, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/liveupdate, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
         layer-2:
@@ -75,9 +80,12 @@ linters:
             - { pkg: gearproof/server/internal/catalog, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/kit, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/delivery, desc: it is in layer 3 }
+            - { pkg: gearproof/server/internal/report, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/document, desc: it is in layer 3 }
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/audittrail, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/auditverification, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
@@ -85,6 +93,7 @@ linters:
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/dailyjob, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/filecleanup, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/liveupdate, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
         layer-3:
@@ -96,10 +105,13 @@ linters:
             - '**/internal/catalog/**'
             - '**/internal/kit/**'
             - '**/internal/delivery/**'
+            - '**/internal/report/**'
             - '**/internal/document/**'
           deny:
             - { pkg: gearproof/server/internal/snapshot, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/timeline, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/audittrail, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/auditverification, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
@@ -107,6 +119,7 @@ linters:
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/dailyjob, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/filecleanup, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/liveupdate, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }
         layer-4:
@@ -114,6 +127,8 @@ linters:
             - '!$test'
             - '**/internal/snapshot/**'
             - '**/internal/timeline/**'
+            - '**/internal/audittrail/**'
+            - '**/internal/auditverification/**'
             - '**/internal/forecast/**'
             - '**/internal/compliance/**'
             - '**/internal/confirmationpage/**'
@@ -121,6 +136,7 @@ linters:
             - '**/internal/importer/**'
             - '**/internal/privacy/**'
             - '**/internal/dailyjob/**'
+            - '**/internal/filecleanup/**'
             - '**/internal/liveupdate/**'
           deny:
             - { pkg: gearproof/server/internal/httpapi, desc: it is in layer 5 }

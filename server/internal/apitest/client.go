@@ -140,6 +140,13 @@ func (s *Server) NewSignedDeliveryBody(input any, signature []byte) RawBody {
 // NewSignedBody returns a multipart form with input as the JSON part partName and a signature image.
 func (s *Server) NewSignedBody(partName string, input any, signature []byte) RawBody {
 	s.t.Helper()
+	return s.NewMultipartBody(partName, input, "signature", signature)
+}
+
+// NewMultipartBody returns a multipart form with input as the JSON part partName and file as the
+// part filePartName, which is declared to be a PNG whatever it holds.
+func (s *Server) NewMultipartBody(partName string, input any, filePartName string, file []byte) RawBody {
+	s.t.Helper()
 	inputJSON, err := json.Marshal(input)
 	require.NoError(s.t, err)
 	var content bytes.Buffer
@@ -151,7 +158,7 @@ func (s *Server) NewSignedBody(partName string, input any, signature []byte) Raw
 		require.NoError(s.t, err)
 	}
 	writePart(`form-data; name="`+partName+`"`, fiber.MIMEApplicationJSON, inputJSON)
-	writePart(multipart.FileContentDisposition("signature", "signature.png"), "image/png", signature)
+	writePart(multipart.FileContentDisposition(filePartName, "upload.png"), "image/png", file)
 	require.NoError(s.t, writer.Close())
 	return RawBody{ContentType: writer.FormDataContentType(), Content: content.Bytes()}
 }

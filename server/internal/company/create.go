@@ -14,7 +14,6 @@ import (
 	"gearproof/server/internal/apperror"
 	"gearproof/server/internal/auditlog"
 	"gearproof/server/internal/database"
-	"gearproof/server/internal/i18n"
 	"gearproof/server/internal/model"
 )
 
@@ -88,7 +87,7 @@ func (s Service) insertCompany(
 		if err := insertUnits(tx, units, "unitNames"); err != nil {
 			return err
 		}
-		return insertDefaultAcknowledgement(tx, company)
+		return insertAcknowledgement(tx, company.AcknowledgementVersion, getDefaultAcknowledgement(company.Locale))
 	})
 	if err != nil {
 		return apitypes.Company{}, err
@@ -119,21 +118,4 @@ func getAuditedSettings(company model.Company) map[string]any {
 		"timeZone": company.TimeZone, "country": company.Country, "locale": company.Locale,
 		"alertLeadDays": company.AlertLeadDays, "archived": company.Archived,
 	}
-}
-
-// insertDefaultAcknowledgement stores the default text of company.Locale as company.AcknowledgementVersion.
-func insertDefaultAcknowledgement(tx *auditlog.Transaction, company model.Company) error {
-	acknowledgement := model.Acknowledgement{
-		CompanyID: company.ID, Version: company.AcknowledgementVersion,
-		Text: i18n.Translate(company.Locale, "default_acknowledgement", nil), CreatedAt: tx.Now,
-	}
-	if err := tx.DB.Create(&acknowledgement).Error; err != nil {
-		return fmt.Errorf("insert acknowledgement: %w", err)
-	}
-	tx.Record(auditlog.Entry{
-		Action: "create", Entity: "acknowledgement", EntityID: company.ID,
-		Payload: map[string]any{"version": acknowledgement.Version, "textHash": model.HashBytes([]byte(acknowledgement.Text))},
-	})
-	tx.MarkReferenceDataChanged()
-	return nil
 }

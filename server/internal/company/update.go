@@ -65,8 +65,8 @@ func storeUpdate(tx *auditlog.Transaction, updated model.Company) error {
 
 	// Employees sign in the language of the company; past deliveries keep their version.
 	if updated.Locale != previous.Locale {
-		updated.AcknowledgementVersion++
-		if err := insertDefaultAcknowledgement(tx, updated); err != nil {
+		var err error
+		if updated.AcknowledgementVersion, err = translateAcknowledgement(tx, updated.Locale); err != nil {
 			return err
 		}
 	}

@@ -27,9 +27,11 @@ var reportedKinds = []struct {
 	{"replacement_overdue", true},
 	{"delivery_disputed", true},
 	{"certificate_expired", true},
+	{"document_expired", true},
 	{"status_cancelled", true},
 	{"replacement_due", false},
 	{"certificate_expiring", false},
+	{"document_expiring", false},
 	{"pending_last_reminder", false},
 	{"status_applied", false},
 }
@@ -84,7 +86,9 @@ func buildRow(locale apitypes.Locale, company model.Company, event reportedEvent
 	if date == nil {
 		date = new(company.GetToday(*event.OccurredAt))
 	}
-	data := map[string]any{"Date": formatDate(locale, *date), "Item": event.ItemName, "CertificateNo": event.CertificateNo}
+	data := map[string]any{
+		"Date": formatDate(locale, *date), "Item": event.ItemName, "CertificateNo": event.CertificateNo, "Employee": event.EmployeeName,
+	}
 	if event.ToStatus != "" {
 		data["Status"] = i18n.Translate(locale, "digest_status_"+event.ToStatus, nil)
 	}
@@ -92,7 +96,7 @@ func buildRow(locale apitypes.Locale, company model.Company, event reportedEvent
 	if event.IsTerminated && event.ItemName != "" {
 		messageID = "digest_not_returned_detail"
 	}
-	return mail.Row{Title: cmp.Or(event.EmployeeName, event.ItemName), Detail: i18n.Translate(locale, messageID, data)}
+	return mail.Row{Title: cmp.Or(event.DocumentTitle, event.EmployeeName, event.ItemName), Detail: i18n.Translate(locale, messageID, data)}
 }
 
 func formatDate(locale apitypes.Locale, date civil.Date) string {

@@ -27,8 +27,8 @@ type reportedEvent struct {
 	Date       *civil.Date
 	OccurredAt *time.Time
 
-	EmployeeName, ItemName, CertificateNo, ToStatus string
-	IsTerminated                                    bool
+	EmployeeName, ItemName, CertificateNo, DocumentTitle, ToStatus string
+	IsTerminated                                                   bool
 }
 
 func (r companyReport) countEvents(kind string) int {
@@ -47,7 +47,7 @@ func loadReport(db *gorm.DB, membership staffMembership, afterSequence int64, no
 	var events []reportedEvent
 	err := db.Raw(`SELECT ranked.kind, ranked.kind_count, ranked.date, ranked.occurred_at, ranked.to_status,
 			employee.name AS employee_name, employee.status <=> 'terminated' AS is_terminated,
-			item.name AS item_name, item.certificate_no
+			item.name AS item_name, item.certificate_no, document.title AS document_title
 		FROM (
 			SELECT found.*, COUNT(*) OVER (PARTITION BY found.kind) AS kind_count,
 				ROW_NUMBER() OVER (PARTITION BY found.kind ORDER BY found.date, found.occurred_at, found.ref_id) AS kind_rank
@@ -57,6 +57,8 @@ func loadReport(db *gorm.DB, membership staffMembership, afterSequence int64, no
 		) ranked
 		LEFT JOIN employees employee ON employee.company_id = @companyID AND employee.id = ranked.employee_id
 		LEFT JOIN ppe_items item ON item.company_id = @companyID AND item.id = ranked.ppe_item_id
+		LEFT JOIN documents document ON document.company_id = @companyID AND document.id = ranked.ref_id
+			AND ranked.kind IN ('document_expired', 'document_expiring')
 		WHERE ranked.kind_rank <= @limit ORDER BY ranked.kind_rank`, parameters).Scan(&events).Error
 	if err != nil {
 		return companyReport{}, fmt.Errorf("read daily events of company %s: %w", membership.Company.ID, err)

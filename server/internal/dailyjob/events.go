@@ -20,11 +20,14 @@ const (
 // yield one event.
 const currentConditions = `(
 	SELECT ref_id, TO_DAYS(due_date) AS ref_version,
-		IF(kind = 'replacement_due', IF(due_date < @today, 'replacement_overdue', 'replacement_due'),
-			IF(due_date < @today, 'certificate_expired', 'certificate_expiring')) AS kind,
+		CASE kind
+			WHEN 'replacement_due' THEN IF(due_date < @today, 'replacement_overdue', 'replacement_due')
+			WHEN 'certificate_expiry' THEN IF(due_date < @today, 'certificate_expired', 'certificate_expiring')
+			ELSE IF(due_date < @today, 'document_expired', 'document_expiring')
+		END AS kind,
 		employee_id, ppe_item_id, due_date AS date, NULL AS occurred_at, NULL AS to_status
 	FROM alerts
-	WHERE company_id = @companyID AND kind IN ('replacement_due', 'certificate_expiry') AND state = 'open'
+	WHERE company_id = @companyID AND kind IN ('replacement_due', 'certificate_expiry', 'document_expiry') AND state = 'open'
 	UNION ALL
 	SELECT id, revision, 'delivery_disputed', employee_id, NULL, NULL, disputed_at, NULL
 	FROM deliveries

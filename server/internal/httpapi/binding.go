@@ -28,6 +28,15 @@ func bindBodyOrPart[T any](c fiber.Ctx, partName string) (T, error) {
 	return input, nil
 }
 
+// getFilePart returns the content of a binary part of the validated multipart form. It is empty,
+// and never nil, when the part is missing.
+func getFilePart(c fiber.Ctx, partName string) []byte {
+	value, _ := fibermiddleware.ValidatedBody(c)
+	parts, _ := value.(map[string]any)
+	content, _ := parts[partName].(string)
+	return []byte(content)
+}
+
 func isMultipart(c fiber.Ctx) bool {
 	return strings.HasPrefix(strings.ToLower(c.Get(fiber.HeaderContentType)), fiber.MIMEMultipartForm)
 }

@@ -29,11 +29,7 @@ func (h *handlers) SignDelivery(c fiber.Ctx, _, deliveryID string) error {
 	if err != nil {
 		return err
 	}
-	signature, err := readFormFile(c, "signature")
-	if err != nil {
-		return err
-	}
-	delivery, err := h.deliveries.SignDelivery(c.Context(), getActor(c), deliveryID, input, signature)
+	delivery, err := h.deliveries.SignDelivery(c.Context(), getActor(c), deliveryID, input, getFilePart(c, "signature"))
 	return sendJSON(c, fiber.StatusOK, delivery, err)
 }
 

@@ -1,9 +1,6 @@
 package httpapi
 
 import (
-	"fmt"
-	"io"
-
 	"github.com/gofiber/fiber/v3"
 
 	"gearproof/server/internal/apitypes"
@@ -16,9 +13,7 @@ func (h *handlers) CreateDelivery(c fiber.Ctx, _ string) error {
 	}
 	var signature []byte
 	if isMultipart(c) {
-		if signature, err = readFormFile(c, "signature"); err != nil {
-			return err
-		}
+		signature = getFilePart(c, "signature")
 	}
 	delivery, isCreated, err := h.deliveries.CreateDelivery(c.Context(), getActor(c), input, signature)
 	return sendIdempotentResult(c, isCreated, delivery, err)
@@ -44,17 +39,4 @@ func (h *handlers) VoidDelivery(c fiber.Ctx, _, deliveryID string) error {
 	}
 	delivery, err := h.deliveries.VoidDelivery(c.Context(), getActor(c), deliveryID, input)
 	return sendJSON(c, fiber.StatusOK, delivery, err)
-}
-
-func readFormFile(c fiber.Ctx, partName string) ([]byte, error) {
-	header, err := c.FormFile(partName)
-	if err != nil {
-		return nil, fiber.ErrBadRequest
-	}
-	file, err := header.Open()
-	if err != nil {
-		return nil, fmt.Errorf("open form file %s: %w", partName, err)
-	}
-	defer file.Close()
-	return io.ReadAll(file)
 }

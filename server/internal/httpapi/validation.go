@@ -18,7 +18,7 @@ import (
 const (
 	megabyte         = 1 << 20
 	maxJSONByteCount = megabyte
-	// maxBodyByteCount holds a JSON part and a signature.
+	// maxBodyByteCount holds a JSON part and a signature. getTransferLimits raises it for a document.
 	maxBodyByteCount = 2 * megabyte
 
 	// The range of years keeps a date plus the longest interval inside SQL's DATE.

@@ -1,4 +1,4 @@
-package delivery_test
+package filecleanup_test
 
 import (
 	"net/http"
@@ -11,14 +11,41 @@ import (
 
 	"gearproof/server/internal/apitest"
 	"gearproof/server/internal/apitypes"
-	"gearproof/server/internal/delivery"
+	"gearproof/server/internal/filecleanup"
 	"gearproof/server/internal/model"
 )
+
+type object = apitest.Object
+
+func TestMain(m *testing.M) {
+	apitest.RunTests(m)
+}
+
+type fixture struct {
+	*apitest.Company
+
+	server   *apitest.Server
+	employee apitypes.Employee
+	itemID   string
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Helper()
+	server := apitest.NewServer(t)
+	company := server.CreateCompany()
+	return fixture{Company: company, server: server, employee: company.CreateEmployee("Maria"), itemID: company.CreateItem().ID}
+}
+
+func (f fixture) postSignedDelivery(signature []byte, overrides ...object) apitest.Response {
+	input := f.server.NewDeliveryInput(f.employee.ID, apitest.NewLineInput(f.itemID))
+	input["confirmMethod"] = "onsite"
+	return f.Admin.Post(f.Path+"/deliveries", f.server.NewSignedDeliveryBody(apitest.Merge(input, overrides...), signature))
+}
 
 // deleteUnreferencedFiles returns the number of files that remain.
 func (f fixture) deleteUnreferencedFiles(t *testing.T, writtenBefore time.Time) int {
 	t.Helper()
-	service := delivery.Service{DB: f.server.DB, Clock: f.server.Clock, Files: f.server.Files}
+	service := filecleanup.Service{DB: f.server.DB, Clock: f.server.Clock, Files: f.server.Files}
 	require.NoError(t, service.DeleteUnreferencedFiles(t.Context(), writtenBefore))
 	files, err := f.server.Files.ListFiles(f.ID, time.Now().Add(time.Hour))
 	require.NoError(t, err)
@@ -54,6 +81,23 @@ func TestDeleteUnreferencedFiles_KeepsSignatureOfVoidedDelivery(t *testing.T) {
 	f.PostVoid("/deliveries/" + signed.ID).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, 1, f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
+}
+
+func TestDeleteUnreferencedFiles_KeepsEveryVersionOfArchivedDocument(t *testing.T) {
+	f := newFixture(t)
+	document := f.CreateDocument()
+	f.PostDocumentVersion(document.ID, object{"id": model.NewID(), "expiryDate": nil}, f.server.NewSignatureImage()).RequireStatus(http.StatusCreated)
+	f.UpdateDocument(document, object{"archived": true})
+
+	assert.Equal(t, 2, f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
+}
+
+func TestDeleteUnreferencedFiles_DeletesFileOfRefusedDocument(t *testing.T) {
+	f := newFixture(t)
+	f.PostDocument(apitest.NewDocumentInput(object{"unitId": model.NewID()}), []byte(apitest.PDFContent)).RequireStatus(http.StatusUnprocessableEntity)
+
+	assert.Equal(t, 1, f.deleteUnreferencedFiles(t, time.Now().Add(-time.Hour)))
+	assert.Equal(t, 0, f.deleteUnreferencedFiles(t, time.Now().Add(time.Hour)))
 }
 
 func TestDeleteUnreferencedFiles_NeverLeavesDeliveryWithoutItsFile(t *testing.T) {
