@@ -26,6 +26,8 @@ Commands:
   create-user     create an account: --email ADDRESS --name NAME [--locale en|pt-BR],
                   with the password on standard input
   run-daily-job   run the daily job for every company now
+  verify-audit-log
+                  check records and files against the audit log: [--company ID]
 
 Settings come from the environment; see docs/deployment.md.
 `
@@ -33,10 +35,11 @@ Settings come from the environment; see docs/deployment.md.
 const usageExitCode = 2
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
-	"serve":         serve,
-	"migrate":       migrate,
-	"create-user":   createUser,
-	"run-daily-job": runDailyJob,
+	"serve":            serve,
+	"migrate":          migrate,
+	"create-user":      createUser,
+	"run-daily-job":    runDailyJob,
+	"verify-audit-log": verifyAuditLog,
 }
 
 func main() {

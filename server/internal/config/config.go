@@ -20,6 +20,11 @@ type Database struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 }
 
+// Files holds the setting of the commands that read stored files.
+type Files struct {
+	FilesDir string `env:"FILES_DIR,notEmpty"`
+}
+
 // Server holds the settings of the serve command.
 type Server struct {
 	Database
@@ -39,6 +44,11 @@ type Server struct {
 // LoadDatabase reads DATABASE_URL.
 func LoadDatabase() (Database, error) {
 	return env.ParseAs[Database]()
+}
+
+// LoadFiles reads FILES_DIR.
+func LoadFiles() (Files, error) {
+	return env.ParseAs[Files]()
 }
 
 // LoadServer reads the settings of the serve command and reports every invalid one.
