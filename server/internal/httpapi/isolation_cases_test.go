@@ -68,6 +68,10 @@ var isolationCases = map[string]isolationCase{
 	"createUnit":    {body: object{"name": "Plant 2"}},
 	"updateUnit":    {body: object{"name": "Plant 2"}},
 
+	"listAuditEntries": {},
+	"listAuditUsers":   {},
+	"verifyAuditLog":   {},
+
 	"listInvitations":  {},
 	"createInvitation": {body: object{"email": "invited@example.com", "role": "employee", "employeeId": storedID("employeeId")}},
 	"resendInvitation": {},
