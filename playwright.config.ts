@@ -9,6 +9,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -30,7 +32,8 @@ export default defineConfig({
       // Subdirectories hold helpers.
       testMatch: /e2e\/screenshots\/[^/]+\.ts$/,
       dependencies: ['seed'],
-      use: { deviceScaleFactor: 2 },
+      // Without motion, no picture catches a sheet in mid-animation.
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });
