@@ -6,8 +6,6 @@ import (
 	"slices"
 	"strings"
 
-	"gorm.io/gorm"
-
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/civil"
 	"gearproof/server/internal/database"
@@ -15,18 +13,20 @@ import (
 	"gearproof/server/internal/model"
 )
 
-// loadCoverages returns the coverage of the active employees in scope.
-func loadCoverages(db *gorm.DB, scope Scope, today civil.Date) ([]kit.EmployeeCoverage, error) {
+// loadCoverages sets employeeCount and coverages.
+func (f *finder) loadCoverages(today civil.Date) error {
 	var employeeIDs []string
-	if err := scope.SelectEmployees(db).Pluck("employee.id", &employeeIDs).Error; err != nil {
-		return nil, fmt.Errorf("read employees in scope: %w", err)
+	if err := f.scope.SelectEmployees(f.db).Pluck("employee.id", &employeeIDs).Error; err != nil {
+		return fmt.Errorf("read employees in scope: %w", err)
 	}
 	slices.Sort(employeeIDs)
-	coverages, err := kit.LoadCoverage(db, scope.Company.ID, nil, today)
-	return slices.DeleteFunc(coverages, func(coverage kit.EmployeeCoverage) bool {
+	coverages, err := kit.LoadCoverage(f.db, f.scope.Company.ID, nil, today)
+	f.employeeCount = len(employeeIDs)
+	f.coverages = slices.DeleteFunc(coverages, func(coverage kit.EmployeeCoverage) bool {
 		_, isInScope := slices.BinarySearch(employeeIDs, coverage.EmployeeID)
 		return !isInScope
-	}), err
+	})
+	return err
 }
 
 func (f *finder) getMissingEntriesByEmployeeID() map[string][]apitypes.KitEntry {

@@ -16,10 +16,11 @@ import (
 
 // finder reads the findings of one scope at one instant.
 type finder struct {
-	db        *gorm.DB
-	scope     Scope
-	rules     map[apitypes.ComplianceFindingKind]rule
-	arguments map[string]any
+	db            *gorm.DB
+	scope         Scope
+	rules         map[apitypes.ComplianceFindingKind]rule
+	arguments     map[string]any
+	employeeCount int
 	// coverages holds the active employees in scope.
 	coverages []kit.EmployeeCoverage
 }
@@ -29,8 +30,8 @@ func newFinder(db *gorm.DB, scope Scope, now time.Time) (*finder, error) {
 	arguments := scope.getArguments()
 	arguments["today"] = today
 	arguments["documentOwner"] = scope.SelectEmployees(db).Select("1").Where("employee.id = document.employee_id")
-	coverages, err := loadCoverages(db, scope, today)
-	return &finder{db: db, scope: scope, rules: buildRules(scope, now), arguments: arguments, coverages: coverages}, err
+	f := &finder{db: db, scope: scope, rules: buildRules(scope, now), arguments: arguments}
+	return f, f.loadCoverages(today)
 }
 
 // countFindings returns one count for each of kinds, in that order.

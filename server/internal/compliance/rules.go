@@ -58,10 +58,10 @@ func buildRules(scope Scope, now time.Time) map[apitypes.ComplianceFindingKind]r
 			id: "line.id", date: "line.due_replace_date",
 			columns: lineColumns + ", DATEDIFF(@today, line.due_replace_date) AS late_day_count",
 		},
+		// A voided line has no closed_at, since its returns are voided first.
 		apitypes.ComplianceFindingKindLateReplacement: {
-			source: fromLines + ` AND line.state IN ('replaced', 'returned')
-				AND line.closed_at >= @startTime AND line.closed_at < @endTime AND line.due_replace_date < ` + closingDate,
-			id: "line.id", date: "line.due_replace_date",
+			source: fromLines + " AND line.closed_at >= @startTime AND line.closed_at < @endTime AND line.due_replace_date < " + closingDate,
+			id:     "line.id", date: "line.due_replace_date",
 			columns: lineColumns + ", DATEDIFF(" + closingDate + ", line.due_replace_date) AS late_day_count",
 		},
 		apitypes.ComplianceFindingKindUnconfirmedDelivery: buildDeliveryRule(scope, apitypes.ConfirmStatePending, now),

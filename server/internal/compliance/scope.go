@@ -16,9 +16,6 @@ import (
 )
 
 const (
-	// The bounds keep the period inside the range of a DATETIME column.
-	minYear, maxYear = 1900, 2999
-
 	// The status at the start of fromDate is the result of the last earlier change, or else the
 	// origin of the first change, or else the current status.
 	wasEmployed = `(employee.hire_date IS NULL OR employee.hire_date <= @toDate) AND COALESCE(
@@ -63,13 +60,13 @@ type Scope struct {
 
 // LoadScope validates input, which is the property "scope" of a request body. It returns a 422
 // error at the field for units together with an employee, for an id that company does not have,
-// and for an invalid period. The caller checks permissions.
+// and for a fromDate after toDate. The caller checks permissions.
 func LoadScope(db *gorm.DB, company model.Company, input apitypes.AuditScopeInput) (Scope, error) {
 	if input.UnitIds != nil && input.EmployeeID != nil {
 		return Scope{}, apperror.InvalidField("scope.employeeId", "scope_units_and_employee")
 	}
-	if err := validatePeriod(input.FromDate, input.ToDate); err != nil {
-		return Scope{}, err
+	if input.FromDate.After(input.ToDate) {
+		return Scope{}, apperror.InvalidField("scope.toDate", "scope_period_reversed")
 	}
 	location := company.GetLocation()
 	scope := Scope{
@@ -96,19 +93,6 @@ func LoadScope(db *gorm.DB, company model.Company, input apitypes.AuditScopeInpu
 		}
 	}
 	return scope, nil
-}
-
-func validatePeriod(fromDate, toDate civil.Date) error {
-	yearRange := map[string]any{"MinYear": minYear, "MaxYear": maxYear}
-	switch {
-	case fromDate.GetStartTime(time.UTC).Year() < minYear:
-		return apperror.InvalidField("scope.fromDate", "scope_year_out_of_range").WithData(yearRange)
-	case toDate.GetStartTime(time.UTC).Year() > maxYear:
-		return apperror.InvalidField("scope.toDate", "scope_year_out_of_range").WithData(yearRange)
-	case fromDate.After(toDate):
-		return apperror.InvalidField("scope.toDate", "scope_period_reversed")
-	}
-	return nil
 }
 
 // GetUnitIDs returns the ids of Units.
