@@ -50,22 +50,29 @@ func HashRow(row model.AuditRow) (string, error) {
 		}
 		columns[name] = value
 	}
-	return hashValues(row.Table, row.ID, row.Version, columns)
+	canonical, err := encodeValues(row.Table, row.ID, row.Version, columns)
+	return model.HashBytes(canonical), err
 }
 
 // HashEntry returns the hash that links entry to the entry with previousHash.
 func HashEntry(entry model.AuditEntry, previousHash string) (string, error) {
-	return hashValues(entryFormatVersion, previousHash, entry.CompanyID, entry.Sequence, entry.UserID,
+	canonical, err := EncodeEntry(entry, previousHash)
+	return model.HashBytes(canonical), err
+}
+
+// EncodeEntry returns the canonical JSON that HashEntry hashes.
+func EncodeEntry(entry model.AuditEntry, previousHash string) ([]byte, error) {
+	return encodeValues(entryFormatVersion, previousHash, entry.CompanyID, entry.Sequence, entry.UserID,
 		entry.Action, entry.Entity, entry.EntityID, entry.At, entry.Device, entry.Payload, entry.RowHashes)
 }
 
-// hashValues relies on encoding/json sorting map keys.
-func hashValues(values ...any) (string, error) {
+// encodeValues relies on encoding/json sorting map keys.
+func encodeValues(values ...any) ([]byte, error) {
 	canonical, err := json.Marshal(values)
 	if err != nil {
-		return "", fmt.Errorf("encode canonical JSON: %w", err)
+		return nil, fmt.Errorf("encode canonical JSON: %w", err)
 	}
-	return model.HashBytes(canonical), nil
+	return canonical, nil
 }
 
 func buildEntryRow(tx *Transaction, entry Entry, head model.AuditHead) (model.AuditEntry, error) {
