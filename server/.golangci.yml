@@ -58,7 +58,7 @@ linters:
             - { pkg: gearproof/server/internal/auditverification, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
-            - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/publicpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
@@ -88,7 +88,7 @@ linters:
             - { pkg: gearproof/server/internal/auditverification, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
-            - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/publicpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
@@ -114,7 +114,7 @@ linters:
             - { pkg: gearproof/server/internal/auditverification, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/forecast, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/compliance, desc: it is in layer 4 }
-            - { pkg: gearproof/server/internal/confirmationpage, desc: it is in layer 4 }
+            - { pkg: gearproof/server/internal/publicpage, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/export, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/importer, desc: it is in layer 4 }
             - { pkg: gearproof/server/internal/privacy, desc: it is in layer 4 }
@@ -131,7 +131,7 @@ linters:
             - '**/internal/auditverification/**'
             - '**/internal/forecast/**'
             - '**/internal/compliance/**'
-            - '**/internal/confirmationpage/**'
+            - '**/internal/publicpage/**'
             - '**/internal/export/**'
             - '**/internal/importer/**'
             - '**/internal/privacy/**'

@@ -18,6 +18,8 @@ import (
 
 	"gearproof/server/internal/apitypes"
 	"gearproof/server/internal/delivery"
+	"gearproof/server/internal/publicpage"
+	"gearproof/server/internal/report"
 )
 
 // Object is a JSON object, for a request body that the generated types cannot or need not express.
@@ -115,8 +117,10 @@ func (c *Client) getAccessToken() string {
 
 func (s *Server) validateResponse(request *http.Request, response Response) {
 	s.t.Helper()
-	if strings.HasPrefix(request.URL.Path, delivery.LinkPathPrefix) {
-		return
+	for _, prefix := range []string{delivery.LinkPathPrefix, report.VerificationPathPrefix, publicpage.FontPathPrefix} {
+		if strings.HasPrefix(request.URL.Path, prefix) {
+			return
+		}
 	}
 	route, pathParameters, err := s.router.FindRoute(request)
 	if err != nil {

@@ -3,7 +3,7 @@ package httpapi
 import (
 	"github.com/gofiber/fiber/v3"
 
-	"gearproof/server/internal/confirmationpage"
+	"gearproof/server/internal/publicpage"
 	"gearproof/server/internal/delivery"
 )
 
@@ -29,7 +29,7 @@ func (h *handlers) getConfirmationPage(c fiber.Ctx) error {
 		return sendLinkVisit(c, visit, nil)
 	}
 	refusal := reportError(c, h.dependencies.Logger, err)
-	page, err := confirmationpage.RenderError(visit.Company.Locale, refusal.Message)
+	page, err := publicpage.RenderVisitError(visit.Company.Locale, refusal.Message)
 	return sendPage(c, refusal.Status, page, err)
 }
 
@@ -37,7 +37,7 @@ func sendLinkVisit(c fiber.Ctx, visit delivery.LinkVisit, err error) error {
 	if err != nil {
 		return err
 	}
-	page, err := confirmationpage.RenderVisit(visit)
+	page, err := publicpage.RenderVisit(visit)
 	return sendPage(c, getLinkStatus(visit.State), page, err)
 }
 
@@ -50,15 +50,4 @@ func getLinkStatus(state delivery.LinkState) int {
 	default:
 		return fiber.StatusGone
 	}
-}
-
-func sendPage(c fiber.Ctx, status int, page []byte, err error) error {
-	if err != nil {
-		return err
-	}
-	c.Set(fiber.HeaderContentSecurityPolicy, confirmationpage.ContentSecurityPolicy)
-	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
-	c.Set(fiber.HeaderXRobotsTag, "noindex, nofollow")
-	c.Set(fiber.HeaderContentType, fiber.MIMETextHTMLCharsetUTF8)
-	return c.Status(status).Send(page)
 }

@@ -13,16 +13,21 @@ import (
 	"gearproof/server/api"
 	"gearproof/server/internal/account"
 	"gearproof/server/internal/alert"
+	"gearproof/server/internal/audittrail"
+	"gearproof/server/internal/auditverification"
 	"gearproof/server/internal/catalog"
 	"gearproof/server/internal/company"
 	"gearproof/server/internal/compliance"
 	"gearproof/server/internal/delivery"
+	"gearproof/server/internal/document"
 	"gearproof/server/internal/employee"
+	"gearproof/server/internal/export"
 	"gearproof/server/internal/filestore"
 	"gearproof/server/internal/forecast"
 	"gearproof/server/internal/kit"
 	"gearproof/server/internal/model"
 	"gearproof/server/internal/notification"
+	"gearproof/server/internal/report"
 	"gearproof/server/internal/snapshot"
 	"gearproof/server/internal/timeline"
 )
@@ -54,12 +59,17 @@ type handlers struct {
 	catalog      catalog.Service
 	kits         kit.Service
 	deliveries   delivery.Service
+	documents    document.Service
 	alerts       alert.Service
 	compliance   compliance.Service
+	exports      export.Service
 	forecasts    forecast.Service
 	inbox        notification.Service
+	reports      report.Service
 	snapshots    snapshot.Service
 	timelines    timeline.Service
+	auditTrail   audittrail.Service
+	verifier     auditverification.Service
 }
 
 func newHandlers(dependencies Dependencies) *handlers {
@@ -72,12 +82,17 @@ func newHandlers(dependencies Dependencies) *handlers {
 		catalog:      catalog.Service{DB: db, Clock: clock},
 		kits:         kit.Service{DB: db, Clock: clock},
 		deliveries:   delivery.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
+		documents:    document.Service{DB: db, Clock: clock, Files: dependencies.Files},
 		alerts:       alert.Service{DB: db, Clock: clock},
 		compliance:   compliance.Service{DB: db, Clock: clock},
+		exports:      export.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
 		forecasts:    forecast.Service{DB: db, Clock: clock},
 		inbox:        notification.Service{DB: db, Clock: clock},
+		reports:      report.Service{DB: db, Clock: clock, Files: dependencies.Files, PublicURL: dependencies.PublicURL},
 		snapshots:    snapshot.Service{DB: db, Clock: clock},
 		timelines:    timeline.Service{DB: db},
+		auditTrail:   audittrail.Service{DB: db},
+		verifier:     auditverification.Service{DB: db, Clock: clock, Files: dependencies.Files, StepDuration: verificationStepDuration},
 	}
 }
 
@@ -91,8 +106,9 @@ func NewApp(dependencies Dependencies) (*fiber.App, error) {
 	if err != nil {
 		return nil, fmt.Errorf("build request validator: %w", err)
 	}
+	server := newHandlers(dependencies)
 	app := fiber.New(fiber.Config{
-		ErrorHandler: newErrorHandler(dependencies.Logger),
+		ErrorHandler: server.explainRefusedUpload(newErrorHandler(dependencies.Logger)),
 		// Strings of a request outlive it in logs and cancelled queries.
 		Immutable: true,
 		// The router must see the same path as the authenticator and the validator.
@@ -109,7 +125,7 @@ func NewApp(dependencies Dependencies) (*fiber.App, error) {
 		ProxyHeader:                  fiber.HeaderXForwardedFor,
 		EnableIPValidation:           true,
 	})
-	server := newHandlers(dependencies)
+	app.Server().HeaderReceived = server.getTransferLimits
 	app.Use(
 		requestid.New(),
 		newRequestLogger(dependencies.Logger),
@@ -117,7 +133,7 @@ func NewApp(dependencies Dependencies) (*fiber.App, error) {
 		prepareRequest,
 	)
 	registerEvents(app, server.accounts, dependencies)
-	registerConfirmationPage(app, server)
+	registerPublicPages(app, server)
 	app.Use(newAuthenticator(spec, server.accounts), validateRequest)
 	RegisterHandlers(app, server)
 	return app, nil

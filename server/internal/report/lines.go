@@ -21,8 +21,8 @@ func (r *renderer) getLines(deliveryID string, revision int) []model.DeliveryLin
 // getLineColumns returns the columns of buildLineCells.
 func (r *renderer) getLineColumns() []pdf.Column {
 	return []pdf.Column{
-		r.newColumn("item", 116), r.newColumn("size", 36), r.newColumn("certificate", 54), r.newColumn("lot", 48),
-		r.newColumn("quantity", 28), r.newColumn("due_date", 62), r.newColumn("state", 74), r.newColumn("returns", 100),
+		r.newColumn("item", 112), r.newColumn("size", 36), r.newColumn("certificate", 54), r.newColumn("lot", 58),
+		r.newColumn("quantity", 28), r.newColumn("due_date", 62), r.newColumn("state", 74), r.newColumn("returns", 96),
 	}
 }
 

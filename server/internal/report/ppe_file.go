@@ -100,7 +100,7 @@ func (r *renderer) addDeliveries() {
 		}
 	}
 	columns := append([]pdf.Column{r.newColumn("date", 64)}, r.getLineColumns()...)
-	r.document.AddTable(append(columns, r.newColumn("confirmation", 132), r.newColumn("signature", 78)), rows)
+	r.document.AddTable(append(columns, r.newColumn("confirmation", 132), r.newColumn("signature", 74)), rows)
 }
 
 // describeHandover prints the delivery's own copies of the unit and job title.

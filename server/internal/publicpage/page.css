@@ -1,3 +1,16 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 400 500;
+  font-display: swap;
+  src: url('/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600 700;
+  font-display: swap;
+  src: url('/fonts/Inter-SemiBold.ttf');
+}
+
 /* The values repeat the app's tokens, which LOOK.md lists. */
 :root {
   --primary: #17639f;
@@ -14,6 +27,7 @@
   --warning: #8a5200;
   --warning-tint: #fdf0d2;
   --danger: #b42318;
+  --danger-tint: #fde6e3;
   --neutral: #475264;
   --neutral-tint: #edf0f4;
 }
@@ -33,6 +47,7 @@
     --warning: #f5c15c;
     --warning-tint: #372a0c;
     --danger: #ff9a8f;
+    --danger-tint: #3d1a17;
     --neutral: #b4becc;
     --neutral-tint: #222c3a;
   }
@@ -304,4 +319,8 @@ fieldset:disabled canvas {
 .neutral {
   background: var(--neutral-tint);
   color: var(--neutral);
+}
+.danger {
+  background: var(--danger-tint);
+  color: var(--danger);
 }
