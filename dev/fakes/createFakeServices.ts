@@ -2,7 +2,10 @@ import type { AppServices } from '../../src/services/AppServices';
 import { FakeBarcodeScanner } from './FakeBarcodeScanner';
 import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeDocumentUploader } from './FakeDocumentUploader';
 import { FakeFileDownloader } from './FakeFileDownloader';
+import { FakeFilePicker } from './FakeFilePicker';
+import { FakeFileViewer } from './FakeFileViewer';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
@@ -24,6 +27,9 @@ export function createFakeServices() {
     signatureStore,
     fileDownloader: new FakeFileDownloader(),
     fileUploader: signatureStore,
+    filePicker: new FakeFilePicker(),
+    fileViewer: new FakeFileViewer(),
+    documentUploader: new FakeDocumentUploader(),
     deviceInfo: {
       getDeviceDescription: () => 'Test phone; Test OS 1; Gearproof 1.0.0',
       getAppVersion: () => '1.0.0',

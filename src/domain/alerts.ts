@@ -91,6 +91,7 @@ export function countAlerts(alerts: Alert[], today: CalendarDate): AlertCounts {
   return {
     replacementDue: countKind('replacement_due'),
     certificateExpiry: countKind('certificate_expiry'),
+    documentExpiry: countKind('document_expiry'),
   };
 }
 

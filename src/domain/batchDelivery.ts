@@ -34,8 +34,8 @@ export function getEmployeeTarget(employee: Pick<Employee, 'id' | 'status'>): Ba
 }
 
 /** Returns null for a certificate alert and for a terminated employee's line. */
-export function getAlertTarget({ employee, refId }: Alert): BatchTarget | null {
-  const target = employee && getEmployeeTarget(employee);
+export function getAlertTarget({ kind, employee, refId }: Alert): BatchTarget | null {
+  const target = kind === 'replacement_due' && employee ? getEmployeeTarget(employee) : null;
   return target && { ...target, lineId: refId };
 }
 

@@ -38,13 +38,24 @@ function useClosedLines(isFetching: boolean): LineInUse[] {
 
 /**
  * Offline, a cached response can be missing or older than the snapshot, so the alerts are derived
- * from the snapshot until a request succeeds. Returns null at any other time.
+ * from the snapshot until a request succeeds. Returns null at any other time. The snapshot has no
+ * documents, so their alerts are those of the cached response.
  */
 function useOfflineAlerts(queryError: unknown): Alert[] | null {
-  return useAppSelector(state =>
+  const scopeFilter = useScopeFilter();
+  const { items: documentAlerts } = usePagedList(
+    api.useListAlertPagesInfiniteQuery(
+      scopeFilter === null ? skipToken : { ...scopeFilter, kind: 'document_expiry' },
+    ),
+  );
+  const derivedAlerts = useAppSelector(state =>
     (selectIsOffline(state) || isOfflineError(queryError)) && selectSnapshot(state) !== null
       ? selectDerivedAlerts(state)
       : null,
+  );
+  return useMemo(
+    () => derivedAlerts && [...derivedAlerts, ...documentAlerts],
+    [derivedAlerts, documentAlerts],
   );
 }
 

@@ -24,7 +24,10 @@ export function StaffTabs() {
   const { t } = useTranslation();
   const alertCounts = useOpenAlertCounts();
   const overdueCount =
-    alertCounts && alertCounts.replacementDue.overdue + alertCounts.certificateExpiry.overdue;
+    alertCounts &&
+    alertCounts.replacementDue.overdue +
+      alertCounts.certificateExpiry.overdue +
+      alertCounts.documentExpiry.overdue;
   const getOptions = (tab: keyof typeof ICONS) => ({
     title: t(`tabs.${tab}`),
     tabBarIcon: ICONS[tab],

@@ -1,8 +1,11 @@
 import type { BarcodeScanner, CameraPermission } from './BarcodeScanner';
 import type { DatePicker } from './DatePicker';
 import type { DeviceInfo } from './DeviceInfo';
+import type { DocumentUploader } from './DocumentUploader';
 import type { FileDownloader } from './FileDownloader';
+import type { FilePicker } from './FilePicker';
 import type { FileUploader } from './FileUploader';
+import type { FileViewer } from './FileViewer';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocationProvider } from './LocationProvider';
 import type { NetworkMonitor } from './NetworkMonitor';
@@ -22,6 +25,9 @@ export interface AppServices {
   signatureStore: SignatureStore;
   fileDownloader: FileDownloader;
   fileUploader: FileUploader;
+  filePicker: FilePicker;
+  fileViewer: FileViewer;
+  documentUploader: DocumentUploader;
   deviceInfo: DeviceInfo;
   networkMonitor: NetworkMonitor;
   pushGateway: PushGateway;

@@ -7,6 +7,11 @@ import type { AuthTokens } from '../../../src/services/TokenStore';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { browserCameraPermission } from './browserCameraPermission';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import {
+  browserDocumentUploader,
+  browserFilePicker,
+  browserFileViewer,
+} from './browserDocumentServices';
 import { browserFileDownloader } from './browserFileDownloader';
 import { browserLocationProvider } from './browserLocationProvider';
 import { browserShareService } from './browserShareService';
@@ -35,6 +40,9 @@ export const browserServices: AppServices = {
   signatureStore: browserSignatureStore,
   fileDownloader: browserFileDownloader,
   fileUploader: browserFileUploader,
+  filePicker: browserFilePicker,
+  fileViewer: browserFileViewer,
+  documentUploader: browserDocumentUploader,
   deviceInfo: {
     getDeviceDescription: () => `Browser preview; Gearproof ${version}`,
     getAppVersion: () => version,

@@ -17,7 +17,7 @@ export function CertificateAlertRow({ alert, selection }: CertificateAlertRowPro
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const { formatDuePhrase } = useFormatters();
-  const { ppeItemId, certificateNo } = alert;
+  const { refId: ppeItemId, certificateNo } = alert;
   const { daysLeft, tone } = useDueDate(alert.dueDate);
   const lineCount = useAppSelector(state => selectAssignedEmployees(state, ppeItemId).length);
 
@@ -25,7 +25,7 @@ export function CertificateAlertRow({ alert, selection }: CertificateAlertRowPro
     <ListRow
       testID="certificate-alert-row"
       leading={<IconTile icon="certificate-outline" tone={tone} />}
-      title={alert.itemName}
+      title={alert.itemName ?? ''}
       subtitle={joinDetails(
         certificateNo && t('certificateNo', { certificateNo }),
         t('inUse', { total: lineCount }),

@@ -29,6 +29,8 @@ async function renderStoreHook<Result>(useHook: () => Result) {
 }
 
 describe('open alerts', () => {
+  const documentAlert = { kind: 'document_expiry', refId: 'report', dueDate: '2000-01-01' };
+
   beforeEach(() => {
     const getAlerts = () =>
       app.server.recordIds.length === 0 ? [{ refId: 'line', employee: { id: 'joao' } }] : [];
@@ -36,9 +38,11 @@ describe('open alerts', () => {
       await new Promise(resolve => setTimeout(resolve, 30));
       return Response.json(createBody());
     };
-    app.server.interceptors.set(
-      'alerts',
-      respondAfterDelay(() => ({ items: getAlerts(), nextCursor: null })),
+    app.server.interceptors.set('alerts', (_respond, { url }) =>
+      respondAfterDelay(() => ({
+        items: url.searchParams.get('kind') === 'document_expiry' ? [documentAlert] : getAlerts(),
+        nextCursor: null,
+      }))(),
     );
     app.server.interceptors.set(
       'alert-counts',
@@ -51,7 +55,7 @@ describe('open alerts', () => {
     const renders: string[] = [];
     const view = await renderStoreHook(() => {
       renders.push(
-        `${useOpenAlerts().items.length}/${useOpenAlertCounts()?.replacementDue.upcoming}`,
+        `${useOpenAlerts({ kind: 'replacement_due' }).items.length}/${useOpenAlertCounts()?.replacementDue.upcoming}`,
       );
     });
     await act(() => advanceTime());
@@ -84,8 +88,16 @@ describe('open alerts', () => {
     (await observeAlerts()).unmount();
     await app.enqueueReturn({ quantity: 3 });
     app.server.isReachable = false;
-    const { result } = await renderStoreHook(useOpenAlerts);
+    const { result } = await renderStoreHook(() => useOpenAlerts({ kind: 'replacement_due' }));
     expect(result.current).toMatchObject({ items: [], error: undefined, isLoading: false });
+  });
+
+  it('counts the cached document alerts while offline', async () => {
+    (await observeAlerts()).unmount();
+    app.server.isReachable = false;
+    await app.enqueueReturn({ quantity: 1 });
+    const { result } = await renderStoreHook(useOpenAlertCounts);
+    expect(result.current?.documentExpiry).toEqual({ overdue: 1, upcoming: 0 });
   });
 });
 

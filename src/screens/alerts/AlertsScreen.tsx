@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CertificateAlertRow } from '../../components/alerts/CertificateAlertRow';
+import { DocumentAlertRow } from '../../components/alerts/DocumentAlertRow';
 import { DueLineRow } from '../../components/alerts/DueLineRow';
 import { BatchSelectionButton } from '../../components/batchDelivery/BatchSelectionButton';
 import { BatchSelectionFooter } from '../../components/batchDelivery/BatchSelectionFooter';
@@ -42,7 +43,11 @@ export function AlertsScreen() {
   const selection = useBatchSelection(
     groups.replacementAlerts.flatMap(alert => getAlertTarget(alert) ?? []),
   );
-  const hasAlerts = groups.certificateAlerts.length + groups.replacementAlerts.length > 0;
+  const hasAlerts =
+    groups.certificateAlerts.length +
+      groups.documentAlerts.length +
+      groups.replacementAlerts.length >
+    0;
 
   const formatCount = (count?: number) => (count === undefined ? undefined : formatNumber(count));
   const filterOptions = URGENCY_FILTERS.map(value => {
@@ -54,7 +59,10 @@ export function AlertsScreen() {
   function renderAlert(alert: Alert) {
     const { employee, refId, itemName, category, dueDate } = alert;
     const rowSelection = selection.getRowSelection(getAlertTarget(alert));
-    return employee === null ? (
+    if (alert.document) {
+      return <DocumentAlertRow alert={alert} document={alert.document} selection={rowSelection} />;
+    }
+    return employee === null || itemName === null || category === null ? (
       <CertificateAlertRow alert={alert} selection={rowSelection} />
     ) : (
       <DueLineRow
@@ -127,6 +135,12 @@ export function AlertsScreen() {
             title: t('certificates'),
             detail: formatCount(groups.certificateCount),
             items: groups.certificateAlerts,
+          },
+          {
+            key: 'documents',
+            title: t('documents'),
+            detail: formatCount(groups.documentCount),
+            items: groups.documentAlerts,
           },
           {
             key: 'replacements',

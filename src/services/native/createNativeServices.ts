@@ -11,8 +11,11 @@ import { keychainTokenStore } from './keychainTokenStore';
 import { NativeBarcodeScanner } from './NativeBarcodeScanner';
 import { nativeCameraPermission } from './nativeCameraPermission';
 import { nativeDeviceInfo } from './nativeDeviceInfo';
+import { nativeDocumentUploader } from './nativeDocumentUploader';
 import { nativeFileDownloader } from './nativeFileDownloader';
+import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileUploader } from './nativeFileUploader';
+import { nativeFileViewer } from './nativeFileViewer';
 import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor';
 import { nativeShareService } from './nativeShareService';
@@ -29,6 +32,9 @@ export function createNativeServices(serverUrl: string): AppServices {
     signatureStore: nativeSignatureStore,
     fileDownloader: nativeFileDownloader,
     fileUploader: nativeFileUploader,
+    filePicker: nativeFilePicker,
+    fileViewer: nativeFileViewer,
+    documentUploader: nativeDocumentUploader,
     deviceInfo: nativeDeviceInfo,
     networkMonitor: nativeNetworkMonitor,
     shareService: nativeShareService,

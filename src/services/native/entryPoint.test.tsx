@@ -11,6 +11,8 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn().mockResolvedValue(2),
   finish: jest.fn(),
@@ -22,6 +24,7 @@ jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock'),
 );
 jest.mock('react-native-geolocation-service', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   STORAGE_TYPE: {},

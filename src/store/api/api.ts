@@ -15,16 +15,16 @@ export const MAX_PAGE_SIZE = 200;
 const TIMELINE_PAGE_SIZE = 20;
 const NOTIFICATION_PAGE_SIZE = 30;
 
-type Filter<Arguments> = Omit<Arguments, 'cursor' | 'limit'>;
-type PageCursor = string | null;
+export type Filter<Arguments> = Omit<Arguments, 'cursor' | 'limit'>;
+export type PageCursor = string | null;
 
-const cursorPaging = {
+export const cursorPaging = {
   initialPageParam: null,
   getNextPageParam: (page: { nextCursor: PageCursor }) => page.nextCursor,
 };
 
 const listCache: EndpointOptions = { responseCache: 'lists' };
-const historyCache: EndpointOptions = { responseCache: 'history' };
+export const historyCache: EndpointOptions = { responseCache: 'history' };
 
 // The sync engine invalidates the Alert and History tags whenever a pull finds a change.
 const snapshotMutation = { extraOptions: { changesSnapshot: true } };
@@ -36,7 +36,7 @@ export const api = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getCompany: { providesTags: ['Company'], extraOptions: listCache },
-      getAlertCounts: { providesTags: ['Alert'], extraOptions: listCache },
+      getAlertCounts: { providesTags: ['Alert', 'Document'], extraOptions: listCache },
       getForecast: { providesTags: ['Alert'], extraOptions: listCache },
       getEmployee: { providesTags: ['History'], extraOptions: historyCache },
       getDelivery: { providesTags: ['History'], extraOptions: historyCache },
@@ -97,7 +97,8 @@ export const api = generatedApi
           url: `/companies/${companyId}/alerts`,
           params: { kind, state, urgency, unitId, cursor: pageParam ?? undefined },
         }),
-        providesTags: ['Alert'],
+        providesTags: (_data, _error, { kind }) =>
+          kind === 'document_expiry' ? ['Alert', 'Document'] : ['Alert'],
         extraOptions: listCache,
       }),
       listNotificationPages: build.infiniteQuery<NotificationList, void, PageCursor>({

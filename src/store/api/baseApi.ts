@@ -5,6 +5,7 @@ import { baseQuery } from './baseQuery';
 export const TAG_TYPES = [
   'Company',
   'Alert',
+  'Document',
   'History',
   'Invitation',
   'JobTitle',

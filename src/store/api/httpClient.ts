@@ -12,7 +12,7 @@ export interface ApiRequest {
   /** A path of openapi.yaml. */
   url: string;
   method?: string;
-  params?: Record<string, string | number | undefined>;
+  params?: Record<string, string | number | boolean | undefined>;
   /** FormData is sent as is, any other value as JSON. */
   body?: unknown;
 }

@@ -77,17 +77,19 @@ function isUnauthorized({ error }: ApiResult): boolean {
 /**
  * Runs `transport` as the user of `session`. Concurrent 401 responses share one token refresh. Only
  * a refusal by the server ends the session; any other refresh failure is reported as offline.
+ * A custom `signal` must also abort when `session.signal` does.
  */
 export function runAuthorizedTransport<Data>(
   transport: Transport<Data>,
   session: Session,
+  signal: AbortSignal = session.signal,
 ): AppThunk<Promise<ApiResult<Data>>> {
   return async dispatch => {
     const sendWithCurrentToken = () =>
       dispatch(
         runTransport(transport, {
           accessToken: session.tokens.accessToken,
-          signal: session.signal,
+          signal,
         }),
       );
 

@@ -1,11 +1,12 @@
 import type { DownloadResponse } from '../../services/FileDownloader';
+import type { SharedFile } from '../../services/ShareService';
 import { createFileName } from '../../utils/createFileName';
 import type { AppThunk } from '../types';
 import { createResponseError, getRequestPath, type ApiRequest, type ApiResult } from './httpClient';
 import { OFFLINE_ERROR } from './requestError';
 import { runAuthorizedTransport, type Transport } from './requests';
 
-const MIME_TYPES = {
+export const MIME_TYPES = {
   jpg: 'image/jpeg',
   pdf: 'application/pdf',
   png: 'image/png',
@@ -30,16 +31,16 @@ function readDownload(response: DownloadResponse, expectedMimeType: string): Api
 }
 
 /**
- * Downloads `file` as the signed-in user and opens the share sheet. Rejects with a RequestError,
- * or with an Error when the share sheet fails. Signing out cancels the download.
+ * Downloads `file` as the signed-in user. Rejects with a RequestError. Signing out cancels the
+ * download, which then resolves to null.
  */
-export function shareServerFile(
+export function downloadServerFile(
   file: ServerFile,
   onProgress?: (fraction: number) => void,
-): AppThunk<Promise<'shared' | 'cancelled'>> {
-  return async (dispatch, _getState, { services: { fileDownloader, shareService }, session }) => {
+): AppThunk<Promise<SharedFile | null>> {
+  return async (dispatch, _getState, { services: { fileDownloader }, session }) => {
     if (session === null) {
-      return 'cancelled';
+      return null;
     }
     const fileName = createFileName(file.title, file.extension);
     const mimeType = MIME_TYPES[file.extension];
@@ -57,11 +58,22 @@ export function shareServerFile(
 
     const { data: fileUri, error } = await dispatch(runAuthorizedTransport(downloadFile, session));
     if (session.signal.aborted) {
-      return 'cancelled';
+      return null;
     }
     if (error !== undefined) {
       throw error;
     }
-    return shareService.shareFile({ title: file.title, fileUri, fileName, mimeType });
+    return { title: file.title, fileUri, fileName, mimeType };
+  };
+}
+
+/** Runs downloadServerFile and opens the share sheet. Rejects with an Error when the sheet fails. */
+export function shareServerFile(
+  file: ServerFile,
+  onProgress?: (fraction: number) => void,
+): AppThunk<Promise<'shared' | 'cancelled'>> {
+  return async (dispatch, _getState, { services: { shareService } }) => {
+    const download = await dispatch(downloadServerFile(file, onProgress));
+    return download === null ? 'cancelled' : shareService.shareFile(download);
   };
 }

@@ -16,7 +16,7 @@ function refetchCompany(session: Session, companyId?: string): AppThunk {
       dispatch(api.util.invalidateTags(['History', 'Company']));
     } else if (companyId === undefined || companyId === scope.companyId) {
       session.syncEngine.synchronize();
-      dispatch(api.util.invalidateTags(['Invitation']));
+      dispatch(api.util.invalidateTags(['Document', 'Invitation']));
     }
   };
 }

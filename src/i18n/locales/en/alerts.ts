@@ -4,6 +4,7 @@ export const alerts = {
   filters: { all: 'All', overdue: 'Overdue', upcoming: 'Due soon' },
   filterWithCount: '{{label}} {{total, number}}',
   certificates: 'Expiring certificates',
+  documents: 'Expiring documents',
   replacements: 'Replacements due',
   certificateNo: 'Cert. {{certificateNo}}',
   inUse: '{{total, number}} in use',

@@ -6,6 +6,7 @@ export const alerts: typeof english = {
   filters: { all: 'Todos', overdue: 'Vencidos', upcoming: 'A vencer' },
   filterWithCount: '{{label}} {{total, number}}',
   certificates: 'Validade do CA',
+  documents: 'Validade dos documentos',
   replacements: 'Trocas a fazer',
   certificateNo: 'CA {{certificateNo}}',
   inUse: '{{total, number}} em uso',
