@@ -76,6 +76,11 @@ func (d *Date) UnmarshalText(text []byte) (err error) {
 	return err
 }
 
+// Bind parses a query parameter. Without it, the generated router reads a Date as an object and ignores the value.
+func (d *Date) Bind(text string) error {
+	return d.UnmarshalText([]byte(text))
+}
+
 // Value implements driver.Valuer.
 func (d Date) Value() (driver.Value, error) {
 	return d.String(), nil
