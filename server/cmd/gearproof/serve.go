@@ -16,7 +16,8 @@ import (
 	"gearproof/server/internal/config"
 	"gearproof/server/internal/dailyjob"
 	"gearproof/server/internal/database"
-	"gearproof/server/internal/delivery"
+	"gearproof/server/internal/export"
+	"gearproof/server/internal/filecleanup"
 	"gearproof/server/internal/filestore"
 	"gearproof/server/internal/httpapi"
 	"gearproof/server/internal/mail"
@@ -72,10 +73,15 @@ func runServer(ctx context.Context, settings config.Server, db *gorm.DB) error {
 			return errors.Join(account.DeleteExpiredRows(ctx, db, time.Now()), notification.DeleteExpiredRows(ctx, db, time.Now()))
 		})
 	})
-	deliveries := delivery.Service{DB: db, Clock: time.Now, Files: files}
+	fileCleanup := filecleanup.Service{DB: db, Clock: time.Now, Files: files}
 	workers.Go(func() {
 		runPeriodically(ctx, "delete unreferenced files", fileCleanupInterval,
-			func() error { return deliveries.DeleteUnreferencedFiles(ctx, time.Now().Add(-minUnreferencedFileAge)) })
+			func() error { return fileCleanup.DeleteUnreferencedFiles(ctx, time.Now().Add(-minUnreferencedFileAge)) })
+	})
+	exports := export.Service{DB: db, Clock: time.Now, Files: files, PublicURL: settings.PublicURL}
+	workers.Go(func() { exports.RunWorker(ctx) })
+	workers.Go(func() {
+		runPeriodically(ctx, "delete expired exports", rowCleanupInterval, func() error { return exports.DeleteExpiredFiles(ctx) })
 	})
 
 	slog.Info("listening", "address", listener.Addr().String(), "tls", settings.TLSCertFile != "")

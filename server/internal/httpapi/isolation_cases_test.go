@@ -35,11 +35,13 @@ type isolationCase struct {
 	isEmployeeOnly bool
 	// parameterKinds overrides the key of tenant.ids for a parameter.
 	parameterKinds map[string]string
-	// signedPartName makes body the JSON part of a multipart form with a signature.
-	signedPartName string
+	// jsonPartName makes body a part of a multipart form that has a PNG as the part filePartName.
+	jsonPartName, filePartName string
 	// exclusivePaths lists the id fields of body that exclude each other. A request has the one
 	// under test, or else the first.
 	exclusivePaths []string
+	// isExportBuilt builds the tenant's queued export before the request.
+	isExportBuilt bool
 }
 
 var (
@@ -114,7 +116,8 @@ var isolationCases = map[string]isolationCase{
 		body: object{"revision": 1, "note": "Too small"}, parameterKinds: pendingDelivery, employeeAccess: ownRecordAccess, isEmployeeOnly: true,
 	},
 	"signDelivery": {
-		body: object{"revision": 1, "signedAt": apitest.StartTime}, parameterKinds: pendingDelivery, signedPartName: "confirmation",
+		body: object{"revision": 1, "signedAt": apitest.StartTime}, parameterKinds: pendingDelivery,
+		jsonPartName: "confirmation", filePartName: "signature",
 	},
 	"reviseDelivery":         {body: object{"revision": 1, "deliveredAt": apitest.StartTime, "lines": lineBodies}, parameterKinds: pendingDelivery},
 	"createConfirmationLink": {parameterKinds: pendingDelivery},
@@ -123,6 +126,24 @@ var isolationCases = map[string]isolationCase{
 	}},
 	"voidReturn": {body: voidBody},
 
+	"listAcknowledgements":  {},
+	"createAcknowledgement": {body: object{"text": "I agree."}},
+
+	"listDocuments": {},
+	"createDocument": {
+		body: object{
+			"id": generatedID("documentId"), "title": "Fire drill", "type": "other",
+			"employeeId": storedID("employeeId"), "unitId": storedID("unitId"), "ppeItemId": storedID("ppeItemId"),
+		},
+		exclusivePaths: []string{"employeeId", "unitId", "ppeItemId"}, jsonPartName: "document", filePartName: "file",
+	},
+	"getDocument":    {},
+	"updateDocument": {body: object{"title": "Renamed", "type": "other", "expiryDate": nil, "archived": true}},
+	"createDocumentVersion": {
+		body: object{"id": generatedID("documentVersionId"), "expiryDate": nil}, jsonPartName: "version", filePartName: "file",
+	},
+	"getDocumentFile": {},
+
 	"listAlerts":     {},
 	"getAlertCounts": {},
 
@@ -130,6 +151,11 @@ var isolationCases = map[string]isolationCase{
 	"getForecastWorkbook": {},
 
 	"searchComplianceFindings": {body: object{"scope": scopeBody, "kind": "unconfirmed_delivery"}, exclusivePaths: scopePaths},
+
+	"listAuditExports":   {},
+	"createAuditExport":  {body: object{"id": generatedID("exportId"), "scope": scopeBody}, exclusivePaths: scopePaths},
+	"getAuditExport":     {},
+	"getAuditExportFile": {isExportBuilt: true},
 }
 
 // tenant is a company with one record of each kind, all of one employee.
@@ -162,9 +188,12 @@ func createTenant(t *testing.T, server *apitest.Server) tenant {
 	ids["returnId"] = createRecord("/returns",
 		object{"id": model.NewID(), "lineId": ids["lineId"], "quantity": 1, "reason": "lost", "returnedAt": apitest.StartTime})
 	ids["pendingDeliveryId"] = company.CreateDelivery(ids["employeeId"], apitest.NewLineInput(ids["ppeItemId"])).ID
+	document := company.CreateDocument(object{"employeeId": ids["employeeId"], "expiryDate": "2027-03-10"})
+	ids["documentId"], ids["documentVersionId"] = document.ID, document.Versions[0].ID
 	ids["statusChangeId"] = createRecord("/employees/"+ids["employeeId"]+"/status-changes",
 		object{"to": "on_leave", "effectiveDate": "2027-03-01", "reason": "Leave"})
 	ids["invitationId"] = createRecord("/invitations",
 		object{"email": apitest.NewEmail(), "role": apitypes.RoleEmployee, "employeeId": company.CreateEmployee("Invited").ID})
+	ids["exportId"] = company.QueueExport(apitest.NewExportInput()).ID
 	return tenant{Company: company, server: server, ids: ids}
 }

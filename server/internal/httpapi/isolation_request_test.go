@@ -68,12 +68,12 @@ func listBodyIDFields(t *testing.T, operation *openapi3.Operation, testCase isol
 		fields, actualPaths = append(fields, field), append(actualPaths, field.name)
 		return ""
 	})
-	if testCase.signedPartName != "" {
+	if testCase.jsonPartName != "" {
 		form := operation.RequestBody.Value.Content.Get("multipart/form-data").Schema.Value
-		expectedPaths = listIDPaths(form.Properties[testCase.signedPartName].Value, idPattern, "")
+		expectedPaths = listIDPaths(form.Properties[testCase.jsonPartName].Value, idPattern, "")
 	} else if operation.RequestBody != nil {
 		mediaType := operation.RequestBody.Value.Content.Get("application/json")
-		require.NotNil(t, mediaType, "an operation that accepts no JSON needs signedPartName")
+		require.NotNil(t, mediaType, "an operation that accepts no JSON needs jsonPartName")
 		expectedPaths = listIDPaths(mediaType.Schema.Value, idPattern, "")
 	}
 	require.ElementsMatch(t, expectedPaths, actualPaths, "the body of the case needs a storedID or a generatedID at every id field")
@@ -142,6 +142,9 @@ func (o companyOperation) getAuthorizedClient(target tenant) *apitest.Client {
 // sendRequest sends the request of the case with the ids of target, except for the fields in overrides.
 func (o companyOperation) sendRequest(t *testing.T, client *apitest.Client, target tenant, overrides map[idField]string) apitest.Response {
 	t.Helper()
+	if o.isExportBuilt {
+		target.BuildExport(target.ids["exportId"])
+	}
 	getID := func(field idField) string {
 		require.Contains(t, target.ids, field.kind, "add a record to createTenant")
 		if id, isOverridden := overrides[field]; isOverridden {
@@ -166,8 +169,8 @@ func (o companyOperation) sendRequest(t *testing.T, client *apitest.Client, targ
 		body = replaceIDs(o.body, "", getID)
 		o.deleteExcludedFields(body, overrides)
 	}
-	if o.signedPartName != "" {
-		body = target.server.NewSignedBody(o.signedPartName, body, target.server.NewSignatureImage())
+	if o.jsonPartName != "" {
+		body = target.server.NewMultipartBody(o.jsonPartName, body, o.filePartName, target.server.NewSignatureImage())
 	}
 	return client.Send(o.method, path+"?"+query.Encode(), body)
 }
