@@ -19,7 +19,7 @@ import (
 )
 
 const (
-	maxTableRowCount = 50
+	maxTableRowCount = 25
 	// maxUnitNameCount keeps the scope card on one page.
 	maxUnitNameCount = 8
 	emptyValue       = "–"

@@ -22,7 +22,7 @@ func (s *summary) addOverview(totals figures, counts []apitypes.ComplianceFindin
 	var bars pdf.BarChart
 	for _, count := range counts {
 		findingCount += count.Count
-		bars = append(bars, s.newBar(s.getLabel(string(count.Kind)), count.Count, getKindTone(count.Kind)))
+		bars = append(bars, s.newBar(s.getLabel(string(count.Kind)), count.Count, pdf.ToneDanger))
 	}
 	newFigure := func(name, value string) pdf.Panel {
 		return pdf.Panel{Title: pdf.Text{Value: value, Style: pdf.StyleTitle}, Content: pdf.Text{Value: s.getLabel(name), Style: pdf.StyleCaption}}
@@ -43,17 +43,7 @@ func (s *summary) addOverview(totals figures, counts []apitypes.ComplianceFindin
 	}
 }
 
-func getKindTone(kind apitypes.ComplianceFindingKind) pdf.Tone {
-	switch kind {
-	case apitypes.ComplianceFindingKindMissingPpe, apitypes.ComplianceFindingKindOverdueReplacement,
-		apitypes.ComplianceFindingKindDisputedDelivery, apitypes.ComplianceFindingKindExpiredCertificate:
-		return pdf.ToneDanger
-	default:
-		return pdf.TonePrimary
-	}
-}
-
-// newCoverageBanner counts an employee without a kit as not equipped.
+// newCoverageBanner counts an employee without a kit as not equipped, unless nobody has a kit.
 func (s *summary) newCoverageBanner(counts map[kit.CoverageState]int) pdf.RingBanner {
 	equippedCount := counts[kit.CoverageEquipped]
 	activeCount := equippedCount + counts[kit.CoverageUnequipped] + counts[kit.CoverageNoKit]
@@ -61,8 +51,8 @@ func (s *summary) newCoverageBanner(counts map[kit.CoverageState]int) pdf.RingBa
 		"Equipped": s.formatNumber(equippedCount), "Active": s.formatNumber(activeCount), "Date": s.formatDate(&s.today),
 		"Unequipped": s.formatNumber(counts[kit.CoverageUnequipped]), "NoKit": s.formatNumber(counts[kit.CoverageNoKit]),
 	}
-	if activeCount == 0 {
-		return pdf.RingBanner{RingLabel: emptyValue, Title: s.getLabel("no_active_employees"), Detail: s.translate("coverage_date", data)}
+	if activeCount == counts[kit.CoverageNoKit] {
+		return pdf.RingBanner{RingLabel: emptyValue, Title: s.getLabel("no_coverage"), Detail: s.translate("no_coverage_detail", data)}
 	}
 	return pdf.RingBanner{
 		Ratio: float64(equippedCount) / float64(activeCount), RingLabel: formatPercentage(equippedCount, activeCount),

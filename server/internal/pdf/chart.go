@@ -17,7 +17,7 @@ type BarChart []Bar
 
 func (c BarChart) layOut(document *Document, width float64) []fragment {
 	const rowHeight, barHeight, valueWidth = 17, 8, 38
-	labelWidth := width * 0.46
+	labelWidth := width * 0.5
 	trackWidth := width - labelWidth - valueWidth
 	fragments := make([]fragment, len(c))
 	for index, bar := range c {
