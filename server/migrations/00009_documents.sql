@@ -16,6 +16,8 @@ CREATE TABLE documents (
   created_at DATETIME(3) NOT NULL,
   PRIMARY KEY (company_id, id),
   KEY documents_created_at (company_id, archived, created_at, id),
+  KEY documents_type_created_at (company_id, archived, type, created_at, id),
+  KEY documents_owner_kind_created_at (company_id, archived, owner_kind, created_at, id),
   KEY documents_expiry_date (company_id, archived, expiry_date),
   CONSTRAINT documents_company_fk FOREIGN KEY (company_id) REFERENCES companies (id),
   CONSTRAINT documents_unit_fk FOREIGN KEY (company_id, unit_id) REFERENCES units (company_id, id),

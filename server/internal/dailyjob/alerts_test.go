@@ -85,7 +85,7 @@ func TestAlertSummary_SkipsAlertReopenedByVoidedReturn(t *testing.T) {
 func TestAlertSummary_SkipsAlertReopenedAfterChangedLeadDays(t *testing.T) {
 	f := newFixture(t)
 	f.runOnDates("2027-03-02")
-	f.UpdateItem(f.ListAlerts("")[0].PpeItemID, object{"replaceIntervalDays": 31, "alertLeadDays": 5})
+	f.UpdateItem(*f.ListAlerts("")[0].PpeItemID, object{"replaceIntervalDays": 31, "alertLeadDays": 5})
 	require.Empty(t, f.ListAlerts(""))
 
 	f.runOnDates("2027-03-28")
@@ -97,7 +97,7 @@ func TestAlertSummary_SkipsAlertReopenedAfterChangedLeadDays(t *testing.T) {
 func TestAlertSummary_CountsAlertWithNewDueDate(t *testing.T) {
 	f := newFixture(t)
 	f.runOnDates("2027-03-02")
-	itemID := f.ListAlerts("")[0].PpeItemID
+	itemID := *f.ListAlerts("")[0].PpeItemID
 
 	f.UpdateItem(itemID, object{"certificateExpiry": "2027-03-20"})
 	f.runOnDates("2027-03-03")

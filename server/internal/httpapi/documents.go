@@ -51,5 +51,5 @@ func (h *handlers) GetDocumentFile(c fiber.Ctx, _, documentID, versionID string)
 	c.Attachment(download.FileName)
 	c.Set(fiber.HeaderContentType, download.ContentType)
 	// The server closes the stream when the response ends.
-	return c.SendStream(download.Content, download.ByteCount)
+	return c.SendStream(deadlineExtendingReader{ReadCloser: download.Content, connection: c.RequestCtx().Conn()}, download.ByteCount)
 }

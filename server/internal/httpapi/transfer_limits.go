@@ -20,23 +20,15 @@ const (
 	maxUploadByteCount = document.MaxFileByteCount + 64<<10
 	// uploadTimeout allows for the largest document at 300 kbit/s. requestTimeout starts after the body has arrived.
 	uploadTimeout = 10 * time.Minute
-	// downloadTimeout allows for the ZIP of a large audit export.
-	downloadTimeout = time.Hour
 )
 
-var (
-	uploadURIPattern   = regexp.MustCompile(`^/companies/([0-9a-f-]{36})/documents(/[0-9a-f-]{36}/versions)?(\?|$)`)
-	downloadURIPattern = regexp.MustCompile(`^/companies/[0-9a-f-]{36}/(documents|exports)/[^?]+/file(\?|$)`)
-)
+var uploadURIPattern = regexp.MustCompile(`^/companies/([0-9a-f-]{36})/documents(/[0-9a-f-]{36}/versions)?(\?|$)`)
 
 // getTransferLimits runs before the server reads a body. It raises the body limit only for a
 // document upload by staff, so that nobody else can make the server buffer that much.
 func (h *handlers) getTransferLimits(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
 	if isUpload, err := h.authorizeUpload(header); isUpload && err == nil {
 		return fasthttp.RequestConfig{MaxRequestBodySize: maxUploadByteCount, ReadTimeout: uploadTimeout}
-	}
-	if header.IsGet() && downloadURIPattern.Match(header.RequestURI()) {
-		return fasthttp.RequestConfig{WriteTimeout: downloadTimeout}
 	}
 	return fasthttp.RequestConfig{}
 }
