@@ -39,6 +39,21 @@ export function getCalendarDate(timestamp: Timestamp, timeZone: string): Calenda
   return new Date(getWallClockTime(timestamp, timeZone)).toISOString().slice(0, 10);
 }
 
+/** Groups `records` by the date of `at` in `timeZone`, keeping their order. */
+export function groupByCalendarDate<Item extends { at: Timestamp }>(
+  records: readonly Item[],
+  timeZone: string,
+): Map<CalendarDate, Item[]> {
+  const groups = new Map<CalendarDate, Item[]>();
+  for (const record of records) {
+    const date = getCalendarDate(record.at, timeZone);
+    const group = groups.get(date) ?? [];
+    group.push(record);
+    groups.set(date, group);
+  }
+  return groups;
+}
+
 /** Returns a Date whose local fields are the wall-clock time in `timeZone`, for formatting only. */
 export function getWallClockDate(timestamp: Timestamp, timeZone: string): Date {
   return parseISO(new Date(getWallClockTime(timestamp, timeZone)).toISOString().slice(0, -1));

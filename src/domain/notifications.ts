@@ -8,6 +8,11 @@ const targetSchema = z.discriminatedUnion('destination', [
   targetBase.extend({ destination: z.literal('alerts') }),
   targetBase.extend({ destination: z.literal('myPpe'), employeeId: z.string() }),
   targetBase.extend({
+    destination: z.literal('ppeFile'),
+    unitId: z.string(),
+    employeeId: z.string(),
+  }),
+  targetBase.extend({
     destination: z.literal('delivery'),
     unitId: z.string(),
     employeeId: z.string(),

@@ -20,7 +20,7 @@ function getScopeAction(target: NotificationTarget) {
     ? employeeScopeSelected({ companyId, employeeId: target.employeeId })
     : scopeSelected({
         companyId,
-        unitId: target.destination === 'delivery' ? target.unitId : null,
+        unitId: target.destination === 'alerts' ? null : target.unitId,
       });
 }
 
@@ -33,6 +33,8 @@ function getRouteAction(target: NotificationTarget) {
         employeeId: target.employeeId,
         deliveryId: target.deliveryId,
       });
+    case 'ppeFile':
+      return StackActions.push('PpeFile', { employeeId: target.employeeId });
     case 'myPpe':
       return StackActions.popTo('EmployeeTabs', { screen: 'MyPpe' });
   }

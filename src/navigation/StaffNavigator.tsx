@@ -1,5 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { AcknowledgementScreen } from '../screens/audit/AcknowledgementScreen';
+import { AcknowledgementFormScreen } from '../screens/audit/AcknowledgementFormScreen';
+import { AuditExportFormScreen } from '../screens/audit/AuditExportFormScreen';
+import { AuditExportsScreen } from '../screens/audit/AuditExportsScreen';
+import { AuditLogScreen } from '../screens/audit/AuditLogScreen';
+import { AuditVerificationScreen } from '../screens/audit/AuditVerificationScreen';
+import { FindingsScreen } from '../screens/audit/FindingsScreen';
 import { AcceptInvitationScreen } from '../screens/auth/AcceptInvitationScreen';
 import { BatchDeliveryScreen } from '../screens/batchDelivery/BatchDeliveryScreen';
 import { BadgeScanScreen } from '../screens/badges/BadgeScanScreen';
@@ -13,6 +20,11 @@ import { PendingDeliveriesScreen } from '../screens/dashboard/PendingDeliveriesS
 import { DeliveryFormScreen } from '../screens/deliveries/DeliveryFormScreen';
 import { PendingSignatureScreen } from '../screens/deliveries/PendingSignatureScreen';
 import { SignatureScreen } from '../screens/deliveries/SignatureScreen';
+import { DocumentDetailScreen } from '../screens/documents/DocumentDetailScreen';
+import { DocumentEditScreen } from '../screens/documents/DocumentEditScreen';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { DocumentUploadScreen } from '../screens/documents/DocumentUploadScreen';
+import { DocumentVersionScreen } from '../screens/documents/DocumentVersionScreen';
 import { EmployeeFormScreen } from '../screens/employees/EmployeeFormScreen';
 import { EmployeePickerScreen } from '../screens/employees/EmployeePickerScreen';
 import { JobTitlePickerScreen } from '../screens/kits/JobTitlePickerScreen';
@@ -61,10 +73,22 @@ export function StaffNavigator() {
             <Stack.Screen name="PendingSignature" component={PendingSignatureScreen} />
             <Stack.Screen name="BatchDelivery" component={BatchDeliveryScreen} />
           </Stack.Group>
+          <Stack.Screen name="Acknowledgement" component={AcknowledgementScreen} />
+          <Stack.Screen name="AcknowledgementForm" component={AcknowledgementFormScreen} />
+          <Stack.Screen name="AuditExports" component={AuditExportsScreen} />
+          <Stack.Screen name="AuditExportForm" component={AuditExportFormScreen} />
+          <Stack.Screen name="Findings" component={FindingsScreen} />
+          <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+          <Stack.Screen name="AuditVerification" component={AuditVerificationScreen} />
           <Stack.Screen name="Coverage" component={CoverageScreen} />
           <Stack.Screen name="Kits" component={KitsScreen} />
           <Stack.Screen name="Kit" component={KitScreen} />
           <Stack.Screen name="JobTitlePicker" component={JobTitlePickerScreen} />
+          <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+          <Stack.Screen name="DocumentEdit" component={DocumentEditScreen} />
+          <Stack.Screen name="Documents" component={DocumentsScreen} />
+          <Stack.Screen name="DocumentUpload" component={DocumentUploadScreen} />
+          <Stack.Screen name="DocumentVersion" component={DocumentVersionScreen} />
           <Stack.Screen name="PpeItemDetail" component={PpeItemDetailScreen} />
           <Stack.Screen name="PpeItemForm" component={PpeItemFormScreen} />
         </Stack.Group>

@@ -5,7 +5,14 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { DraftSource } from '../components/deliveries/draftSource';
 import type { SignatureRequest } from '../components/deliveries/useDeliveryForm';
 import type { BatchTarget } from '../domain/batchDelivery';
-import type { EmployeeStatus, UnconfirmedDelivery } from '../domain/types';
+import type {
+  AuditScopeInput,
+  ComplianceFindingKind,
+  Document,
+  DocumentOwner,
+  EmployeeStatus,
+  UnconfirmedDelivery,
+} from '../domain/types';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -48,11 +55,26 @@ export type StaffStackParams = SharedStackParams & {
   Signature: SignatureRequest;
   BatchDelivery: { targets: BatchTarget[] };
   PendingSignature: { employeeId: string; delivery: UnconfirmedDelivery };
+  Acknowledgement: undefined;
+  /** `defaultText` is undefined while the server has not supplied it. */
+  AcknowledgementForm: { currentText: string; defaultText?: string };
+  AuditExports: undefined;
+  AuditExportForm: undefined;
+  Findings: { scope: AuditScopeInput; kind: ComplianceFindingKind };
+  AuditLog: undefined;
+  AuditVerification: undefined;
   Coverage: undefined;
   Kits: { filter: 'unassigned' } | undefined;
   /** Without `kitId` the kit is new. `jobTitles` replaces the job titles in the form. */
   Kit: { kitId?: string; jobTitles?: string[] };
   JobTitlePicker: { kitId?: string; jobTitles: string[] };
+  /** With `owner`, lists only that owner's documents. */
+  Documents: { owner: DocumentOwner } | undefined;
+  /** `listedDocument` is shown until the document is loaded, and while offline. */
+  DocumentDetail: { documentId: string; listedDocument?: Document };
+  DocumentUpload: { owner?: DocumentOwner };
+  DocumentVersion: { document: Document };
+  DocumentEdit: { document: Document };
   PpeItemDetail: { ppeItemId: string };
   PpeItemForm: { ppeItemId: string } | undefined;
 };

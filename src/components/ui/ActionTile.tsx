@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { opacities, radius, sizes, spacing, useTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,6 +10,8 @@ interface ActionTileProps {
   icon: IconName;
   onPress: () => void;
   variant?: 'primary' | 'tinted';
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
   disabled?: boolean;
 }
 
@@ -19,15 +21,18 @@ export function ActionTile({
   icon,
   onPress,
   variant = 'tinted',
+  loading = false,
   disabled,
 }: ActionTileProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isPrimary = variant === 'primary';
+  const contentColor = isPrimary ? 'onPrimary' : 'primary';
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      aria-busy={loading}
+      disabled={disabled || loading}
       onPress={onPress}
       style={[
         styles.action,
@@ -38,7 +43,11 @@ export function ActionTile({
       <View
         style={[styles.tile, { backgroundColor: isPrimary ? colors.primary : colors.primaryTint }]}
       >
-        <Icon name={icon} color={isPrimary ? 'onPrimary' : 'primary'} />
+        {loading ? (
+          <ActivityIndicator aria-hidden color={colors[contentColor]} />
+        ) : (
+          <Icon name={icon} color={contentColor} />
+        )}
       </View>
       <Text variant="caption" weight="medium" align="center">
         {label}

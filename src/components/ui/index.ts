@@ -24,6 +24,7 @@ export { IconTile } from './IconTile';
 export { ListRow, type RowSelection } from './ListRow';
 export { Logo } from './Logo';
 export { OptionList, type SelectOption } from './OptionList';
+export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QrCode } from './QrCode';
 export { Screen } from './Screen';

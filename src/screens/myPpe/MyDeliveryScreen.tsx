@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
+import { ReceiptButton } from '../../components/audit/ReceiptButton';
 import { DeliveryDetail } from '../../components/ppeFile/DeliveryDetail';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Screen, ScreenHeader } from '../../components/ui';
@@ -29,7 +30,15 @@ export function MyDeliveryScreen({ navigation, route }: EmployeeScreenProps<'MyD
   return (
     <Screen
       testID="my-delivery"
-      header={<ScreenHeader title={t('delivery.title')} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={t('delivery.title')}
+          onBack={navigation.goBack}
+          action={
+            record && <ReceiptButton employee={record.file.employee} deliveryId={deliveryId} />
+          }
+        />
+      }
       banner={<SyncBanner />}
       footer={
         record && isPending && <ConfirmationActions company={record.company} delivery={delivery} />

@@ -10,6 +10,7 @@ import { Screen, TabHeader } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { EmployeeTabProps } from '../../navigation/types';
 import { spacing } from '../../styles';
+import { ExportPdfButton } from './ExportPdfButton';
 import { LoadingState } from './LoadingState';
 import { useMyRecord } from './useMyRecord';
 import { useMyTimeline } from './useMyTimeline';
@@ -25,7 +26,13 @@ export function MyHistoryScreen({ navigation }: EmployeeTabProps<'MyHistory'>) {
 
   return (
     <Screen
-      header={<TabHeader overline={company?.name} title={t('tabs.history')} />}
+      header={
+        <TabHeader
+          overline={company?.name}
+          title={t('tabs.history')}
+          action={record && <ExportPdfButton employee={record.file.employee} timeline={timeline} />}
+        />
+      }
       banner={<SyncBanner />}
       scrollable={company === undefined}
     >

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReceiptButton } from '../../components/audit/ReceiptButton';
 import { ConfirmationLinkSheet } from '../../components/confirmation/ConfirmationLinkSheet';
 import { DeliveryDetail } from '../../components/ppeFile/DeliveryDetail';
 import { FailedEntryActions } from '../../components/sync/FailedEntryActions';
@@ -60,7 +61,13 @@ export function DeliveryDetailScreen({ navigation, route }: StaffScreenProps<'De
   return (
     <Screen
       testID="delivery-detail"
-      header={<ScreenHeader title={t('delivery.title')} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={t('delivery.title')}
+          onBack={navigation.goBack}
+          action={file && <ReceiptButton employee={file.employee} deliveryId={deliveryId} />}
+        />
+      }
       banner={<SyncBanner />}
       footer={
         failedEntry ? <FailedEntryActions entry={failedEntry} handlers={handlers} /> : actions

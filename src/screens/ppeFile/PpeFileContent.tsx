@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { usePpeFileExport } from '../../components/audit/usePpeFileExport';
 import { UnconfirmedDeliveryRow } from '../../components/confirmation/UnconfirmedDeliveryRow';
+import { OwnerDocumentsRow } from '../../components/documents/OwnerDocumentsRow';
 import { HistoryList } from '../../components/ppeFile/HistoryList';
 import { LineSheet } from '../../components/ppeFile/LineSheet';
 import { useLineActions } from '../../components/returns/useLineActions';
@@ -34,10 +36,11 @@ import { useHistory } from './useHistory';
 export function PpeFileContent({ file, company }: { file: PpeFile; company: Company }) {
   const { employee } = file;
   const employeeId = employee.id;
-  const { t } = useTranslation('ppeFile');
+  const { t } = useTranslation(['ppeFile', 'audit']);
   const navigation = useNavigation();
   const dueContext = useAppSelector(selectDueContext);
   const history = useHistory(employeeId);
+  const { startExport, isExporting, exportSheet } = usePpeFileExport(employee, history);
   const { onRefresh } = useRefresh();
   const { openReplacement, openReturn, lineActionSheets } = useLineActions();
   /** The line, return or status change whose sheet is open. */
@@ -59,6 +62,13 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
     openAction({ employeeId, lineId: selectedId });
   }
 
+  const exportAction = {
+    label: t('audit:pdf.export'),
+    icon: 'file-pdf-box',
+    loading: isExporting,
+    onPress: startExport,
+  } as const;
+
   const header = (
     <View style={styles.header}>
       <EmployeeHeader
@@ -66,7 +76,10 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
         unitName={company.units.find(unit => unit.id === employee.unitId)?.name}
       />
       {company.archived ? (
-        <Banner tone="neutral" icon="archive-outline" message={t('archivedCompany')} />
+        <>
+          <Banner tone="neutral" icon="archive-outline" message={t('archivedCompany')} />
+          <Button variant="secondary" size="medium" {...exportAction} />
+        </>
       ) : (
         <ActionTileRow>
           <ActionTile
@@ -89,6 +102,7 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
             onPress={() => openReplacement({ employeeId })}
           />
           <StatusTile file={file} />
+          <ActionTile {...exportAction} />
         </ActionTileRow>
       )}
       <ScheduledChangeBanner file={file} />
@@ -105,6 +119,7 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
         canDeliver={!isTerminated && !company.archived}
         onLinePress={setSelectedId}
       />
+      <OwnerDocumentsRow kind="employee" id={employeeId} name={employee.name} />
       <EmployeeAccessCard company={company} employee={employee} />
       <SectionHeader title={t('history.title')} />
     </View>
@@ -164,6 +179,7 @@ export function PpeFileContent({ file, company }: { file: PpeFile; company: Comp
         />
       )}
       {lineActionSheets}
+      {exportSheet}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { NotReturnedRow } from '../../components/status/NotReturnedRow';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Avatar,
@@ -15,18 +14,18 @@ import {
 import type { StaffTabProps } from '../../navigation/types';
 import { selectActiveCompany, selectActiveUnit, useAppSelector } from '../../store';
 import { AccountCard } from './AccountCard';
+import { ComplianceMenu } from './ComplianceMenu';
 import { InvitationCodeRow } from './InvitationCodeRow';
+import { PpeMenu } from './PpeMenu';
 import { SyncQueueRow } from './SyncQueueRow';
 
 export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
-  const { t } = useTranslation(['settings', 'companies', 'common', 'kits', 'forecast']);
+  const { t } = useTranslation(['settings', 'companies', 'common']);
   const company = useAppSelector(selectActiveCompany);
   const unit = useAppSelector(selectActiveUnit);
 
   return (
     <Screen header={<TabHeader title={t('common:tabs.more')} />} banner={<SyncBanner />}>
-      <AccountCard />
-      <SectionHeader title={t('more.company')} />
       <CardGroup>
         {company && (
           <ListRow
@@ -51,27 +50,14 @@ export function MoreScreen({ navigation }: StaffTabProps<'More'>) {
             onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
           />
         )}
-        <NotReturnedRow />
-        <ListRow
-          leading={<IconTile icon="shield-account-outline" />}
-          title={t('kits:title')}
-          subtitle={t('kits:moreDetail')}
-          showChevron
-          onPress={() => navigation.navigate('Kits')}
-        />
-        <ListRow
-          testID="forecast-row"
-          leading={<IconTile icon="chart-bar" />}
-          title={t('forecast:title')}
-          subtitle={t('forecast:menuDetail')}
-          showChevron
-          onPress={() => navigation.navigate('Forecast')}
-        />
-        <InvitationCodeRow />
       </CardGroup>
+      <PpeMenu />
+      <ComplianceMenu />
       <SectionHeader title={t('more.app')} />
+      <AccountCard />
       <CardGroup>
         <SyncQueueRow />
+        <InvitationCodeRow />
         <ListRow
           leading={<IconTile icon="cog-outline" />}
           title={t('title')}

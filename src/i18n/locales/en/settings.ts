@@ -11,11 +11,13 @@ export const settings = {
   },
   version: 'Gearproof {{version}}',
   more: {
+    ppe: 'PPE',
+    compliance: 'Compliance',
     company: 'Company',
     archived: 'Archived',
     switchScope: 'Switch company or unit',
     editCompanyDetail: 'Name, tax ID and units',
-    app: 'App',
+    app: 'Account and app',
     settingsDetail: 'Alerts, language, theme, sign out',
   },
   leadDays: {

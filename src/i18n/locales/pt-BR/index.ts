@@ -1,4 +1,5 @@
 import { alerts } from './alerts';
+import { audit } from './audit';
 import { auth } from './auth';
 import { batchDelivery } from './batchDelivery';
 import { badges } from './badges';
@@ -9,6 +10,7 @@ import { confirmation } from './confirmation';
 import { coverage } from './coverage';
 import { dashboard } from './dashboard';
 import { deliveries } from './deliveries';
+import { documents } from './documents';
 import { domain } from './domain';
 import { employees } from './employees';
 import { forecast } from './forecast';
@@ -23,6 +25,7 @@ import { sync } from './sync';
 
 export const ptBR = {
   alerts,
+  audit,
   auth,
   batchDelivery,
   badges,
@@ -33,6 +36,7 @@ export const ptBR = {
   coverage,
   dashboard,
   deliveries,
+  documents,
   domain,
   employees,
   forecast,

@@ -13,11 +13,13 @@ export const settings: typeof english = {
   },
   version: 'Gearproof {{version}}',
   more: {
+    ppe: 'EPI',
+    compliance: 'Conformidade',
     company: 'Empresa',
     archived: 'Arquivada',
     switchScope: 'Trocar de empresa ou unidade',
     editCompanyDetail: 'Nome, CNPJ e unidades',
-    app: 'Aplicativo',
+    app: 'Conta e aplicativo',
     settingsDetail: 'Alertas, idioma, tema, sair',
   },
   leadDays: {
