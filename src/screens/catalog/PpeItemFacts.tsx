@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OwnerDocumentsRow } from '../../components/documents/OwnerDocumentsRow';
 import { CategoryTile } from '../../components/ppe/CategoryTile';
 import { CardGroup, DetailRow, Text } from '../../components/ui';
 import type { PpeItem } from '../../domain/types';
@@ -63,6 +64,7 @@ export function PpeItemFacts({ item }: { item: PpeItem }) {
           <DetailRow label={t('fields.sizes')} value={item.sizes.join(', ')} />
         )}
       </CardGroup>
+      <OwnerDocumentsRow kind="ppe_item" id={item.id} name={item.name} />
     </>
   );
 }
