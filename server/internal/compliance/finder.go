@@ -62,7 +62,7 @@ func (f *finder) listFindings(kind apitypes.ComplianceFindingKind, cursor *strin
 	rule := f.rules[kind]
 	// An employee who was created as terminated has no termination date.
 	sortKey := "COALESCE(" + rule.date + ", DATE '0001-01-01')"
-	page := f.db.Raw("SELECT "+rule.id+" AS id, "+rule.date+" AS date, "+rule.columns+" "+rule.source, f.arguments)
+	page := f.db.Raw("SELECT "+rule.id+" AS id, "+rule.date+" AS date "+rule.source, f.arguments)
 	if cursor != nil {
 		after, err := database.DecodeKeyset[*civil.Date](*cursor)
 		if err != nil {
@@ -70,11 +70,15 @@ func (f *finder) listFindings(kind apitypes.ComplianceFindingKind, cursor *strin
 		}
 		page = f.db.Raw("? AND ("+sortKey+", "+rule.id+") > (COALESCE(DATE(?), DATE '0001-01-01'), ?)", page, after.SortKey, after.ID)
 	}
+	_, alias, _ := strings.Cut(rule.table, " ")
+	columns := f.db.Raw("SELECT page.id, page.date, "+rule.columns+" FROM (@page ORDER BY date, id LIMIT @rowCount) page STRAIGHT_JOIN "+
+		rule.table+" ON "+alias+".company_id = @companyID AND "+rule.id+" = page.id",
+		f.arguments, map[string]any{"page": page, "rowCount": pageSize + 1})
 	findings := []apitypes.ComplianceFinding{}
 	err := f.db.Raw(`SELECT finding.*, ? AS kind, employee.name AS employee_name, employee.unit_id
-		FROM (? ORDER BY date, id LIMIT ?) finding
+		FROM (?) finding
 		LEFT JOIN employees employee ON employee.company_id = ? AND employee.id = finding.employee_id
-		ORDER BY finding.date, finding.id`, kind, page, pageSize+1, f.scope.Company.ID).Scan(&findings).Error
+		ORDER BY finding.date, finding.id`, kind, columns, f.scope.Company.ID).Scan(&findings).Error
 	if err != nil {
 		return nil, nil, fmt.Errorf("list findings of kind %s: %w", kind, err)
 	}

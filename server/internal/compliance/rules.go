@@ -25,11 +25,13 @@ type rule struct {
 	source string
 	// id and date are the expressions that order the findings.
 	id, date string
-	// columns selects the other fields of apitypes.ComplianceFinding.
-	columns string
+	// columns selects the other fields of apitypes.ComplianceFinding from table, for one page only,
+	// so that source can be read from an index.
+	table, columns string
 }
 
 const (
+	lineTable   = "delivery_lines line"
 	lineColumns = "line.employee_id, line.delivery_id, line.ppe_item_id, line.item_name AS subject"
 
 	// The join order is fixed so that closed lines, which are the majority, are never read.
@@ -37,6 +39,12 @@ const (
 		STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_item)
 			ON line.company_id = item.company_id AND line.ppe_item_id = item.id AND line.state = 'in_use'
 		WHERE item.company_id = @companyID`
+
+	fromLinesOfTerminatedEmployees = `FROM employees employee
+		STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_employee)
+			ON line.company_id = employee.company_id AND line.employee_id = employee.id AND line.state = 'in_use'
+		STRAIGHT_JOIN ppe_items item ON item.company_id = line.company_id AND item.id = line.ppe_item_id
+		WHERE employee.company_id = @companyID AND employee.status = 'terminated'`
 
 	terminatedEmployeeIDs = `(SELECT id FROM employees WHERE company_id = @companyID AND status = 'terminated')`
 
@@ -56,34 +64,35 @@ func buildRules(scope Scope, now time.Time) map[apitypes.ComplianceFindingKind]r
 			source: fromLinesInUse + " AND line.due_replace_date < @today AND " + isLineSelected +
 				" AND line.employee_id NOT IN " + terminatedEmployeeIDs,
 			id: "line.id", date: "line.due_replace_date",
-			columns: lineColumns + ", DATEDIFF(@today, line.due_replace_date) AS late_day_count",
+			table: lineTable, columns: lineColumns + ", DATEDIFF(@today, line.due_replace_date) AS late_day_count",
 		},
 		// A voided line has no closed_at, since its returns are voided first.
 		apitypes.ComplianceFindingKindLateReplacement: {
 			source: fromLines + " AND line.closed_at >= @startTime AND line.closed_at < @endTime AND line.due_replace_date < " + closingDate,
 			id:     "line.id", date: "line.due_replace_date",
-			columns: lineColumns + ", DATEDIFF(" + closingDate + ", line.due_replace_date) AS late_day_count",
+			table: lineTable, columns: lineColumns + ", DATEDIFF(" + closingDate + ", line.due_replace_date) AS late_day_count",
 		},
 		apitypes.ComplianceFindingKindUnconfirmedDelivery: buildDeliveryRule(scope, apitypes.ConfirmStatePending, now),
 		apitypes.ComplianceFindingKindDisputedDelivery:    buildDeliveryRule(scope, apitypes.ConfirmStateDisputed, now),
 		apitypes.ComplianceFindingKindNotReturned: {
-			source: fromLinesInUse + " AND NOT item.disposable AND " + isLineSelected + " AND line.employee_id IN " + terminatedEmployeeIDs,
-			id:     "line.id", date: terminationDate, columns: lineColumns,
+			source: fromLinesOfTerminatedEmployees + " AND NOT item.disposable AND " + scope.getEmployeeFilter("employee.id"),
+			id:     "line.id", date: terminationDate, table: lineTable, columns: lineColumns,
 		},
 		apitypes.ComplianceFindingKindExpiredCertificate: {
 			source: "FROM ppe_items item WHERE item.company_id = @companyID AND item.certificate_expiry < @today AND (SELECT 1 " +
 				fromLines + " AND line.ppe_item_id = item.id AND line.state = 'in_use' LIMIT 1) IS NOT NULL",
 			id: "item.id", date: "item.certificate_expiry",
-			columns: "NULL AS employee_id, item.id AS ppe_item_id, item.name AS subject",
+			table: "ppe_items item", columns: "NULL AS employee_id, item.id AS ppe_item_id, item.name AS subject",
 		},
 		apitypes.ComplianceFindingKindMissingCertificate: {
 			source: fromLines + " AND line.certificate_no = '' AND " + isDeliveredInPeriod,
-			id:     "line.id", date: scope.buildLocalDate("line.delivered_at", now), columns: lineColumns,
+			id:     "line.id", date: scope.buildLocalDate("line.delivered_at", now), table: lineTable, columns: lineColumns,
 		},
 		apitypes.ComplianceFindingKindExpiredDocument: {
 			source: `FROM documents document WHERE document.company_id = @companyID AND NOT document.archived
 				AND document.expiry_date < @today AND ` + buildDocumentFilter(scope),
 			id: "document.id", date: "document.expiry_date",
+			table:   "documents document",
 			columns: "document.employee_id, document.ppe_item_id, document.id AS document_id, document.title AS subject",
 		},
 	}
@@ -95,7 +104,7 @@ func buildDeliveryRule(scope Scope, state apitypes.ConfirmState, now time.Time) 
 		source: "FROM deliveries delivery FORCE INDEX (deliveries_confirmation) WHERE delivery.confirm_state = '" + string(state) +
 			"' AND " + buildDeliveryFilter(scope),
 		id: "delivery.id", date: scope.buildLocalDate("delivery.delivered_at", now),
-		columns: "delivery.employee_id, delivery.id AS delivery_id",
+		table: "deliveries delivery", columns: "delivery.employee_id, delivery.id AS delivery_id",
 	}
 }
 
