@@ -174,6 +174,7 @@ func createTenant(t *testing.T, server *apitest.Server) tenant {
 	}
 	ids := map[string]string{"companyId": company.ID, "unitId": company.UnitID, "employeeId": company.CreateEmployee("João").ID}
 	ids["ppeItemId"] = createRecord("/ppe-items", object{"name": "Gloves", "category": "hands", "certificateNo": "2", "replaceIntervalDays": 10})
+	ids["userId"] = company.Admin.UserID
 	ids["alternativePpeItemId"] = company.CreateItem().ID
 	ids["kitId"] = company.CreateKit("Welder", apitest.NewKitEntry(ids["ppeItemId"])).ID
 	createDelivery := func(lineID string) string {
