@@ -78,10 +78,10 @@ test('lets an employee export their own file and receipt', async ({
   await signIn(page, login);
   await openTab(page, 'History');
 
-  expect(await readSharedPdfText(getButton(page, 'Export PDF'))).toMatch(/PPE file.*Hard hat/);
+  expect(await readSharedPdfText(getButton(page, 'Export PDF'))).toMatch(/Hard hat.*PPE file/);
   await getHistoryEntry(page, 'Hard hat').tap();
   expect(await readSharedPdfText(getButton(page, 'Receipt'))).toMatch(
-    /PPE delivery receipt.*Hard hat/,
+    /Hard hat.*PPE delivery receipt/,
   );
 });
 

@@ -12,6 +12,8 @@ export interface DateFieldProps
   /** Receives YYYY-MM-DD, or null when the user clears the field. */
   onChange: (date: string | null) => void;
   clearable?: boolean;
+  /** Leaves room for the date in a field of half the screen's width. */
+  hideIcon?: boolean;
   placeholder?: string;
   disabled?: boolean;
   testID?: string;
@@ -23,6 +25,7 @@ export function DateField({
   minimumDate,
   maximumDate,
   clearable = false,
+  hideIcon = false,
   placeholder,
   ...fieldProps
 }: DateFieldProps) {
@@ -42,7 +45,7 @@ export function DateField({
     <>
       <PickerField
         {...fieldProps}
-        icon="calendar-outline"
+        icon={hideIcon ? undefined : 'calendar-outline'}
         valueText={value ? formatDate(value) : undefined}
         placeholder={placeholder ?? t('field.datePlaceholder')}
         trailingAction={clearable && value ? clearButton : null}

@@ -27,6 +27,7 @@ export function DateRangeFields<Range extends Partial<DateRange>>({
       <View style={styles.row}>
         <View style={columnStyle}>
           <DateField
+            hideIcon
             label={t('period.from')}
             value={value.fromDate ?? null}
             placeholder={t('period.anyDate')}
@@ -36,6 +37,7 @@ export function DateRangeFields<Range extends Partial<DateRange>>({
         </View>
         <View style={columnStyle}>
           <DateField
+            hideIcon
             label={t('period.to')}
             value={value.toDate ?? null}
             placeholder={t('period.anyDate')}

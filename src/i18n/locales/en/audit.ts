@@ -199,7 +199,7 @@ export const audit = {
     checkedAt: 'Checked',
     head: 'Fingerprint of the latest entry, #{{sequence}}',
     proof:
-      'This detects changes made outside the app, unless the whole log was rewritten too, which the fingerprint printed on an earlier PDF would reveal; it is not a certified signature.',
+      'This check finds records changed outside Gearproof. If the whole log was rewritten too, only the QR code on an earlier PDF shows it. It is not a certified signature.',
     recordType: {
       delivery: 'Delivery',
       delivery_line: 'Delivered item',

@@ -204,7 +204,7 @@ export const audit: typeof english = {
     checkedAt: 'Verificado em',
     head: 'Código do último evento, #{{sequence}}',
     proof:
-      'A verificação detecta alterações feitas fora do aplicativo, a menos que toda a trilha também tenha sido reescrita, o que o código impresso em um PDF anterior revelaria; ela não é uma assinatura certificada.',
+      'A verificação encontra registros alterados fora do Gearproof. Se toda a trilha também foi reescrita, só o QR code de um PDF anterior revela isso. Ela não é uma assinatura certificada.',
     recordType: {
       delivery: 'Entrega',
       delivery_line: 'Item entregue',
