@@ -4,6 +4,7 @@ import type { ApiClient } from './ApiClient';
 import { seedCatalog } from './catalog';
 import { seedConfirmationScenarios } from './confirmationScenarios';
 import { SEED_TIME_ZONE } from './dates';
+import { seedDocumentScenarios } from './documentScenarios';
 import { seedCoverageScenarios, seedKits } from './kitScenarios';
 import { seedPriorRecordScenarios } from './priorRecordScenarios';
 import { seedScenarios } from './scenarios';
@@ -44,6 +45,7 @@ async function seedMetalworks(server: ServerAccess, admin: ApiClient): Promise<v
   });
   const technicianScope = { ...seeded, companyApi: technician.forCompany(company.id) };
   await seedScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });
+  await seedDocumentScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') });
   await seedConfirmationScenarios({ ...seeded, unit: getUnit(company, 'Plant 1') }, server);
   await seedStatusScenarios(
     { ...seeded, unit: getUnit(company, 'Plant 1') },
