@@ -2,6 +2,7 @@
 package spreadsheet
 
 import (
+	"archive/zip"
 	"fmt"
 	"io"
 	"time"
@@ -90,7 +91,9 @@ func (w *Workbook) Write(output io.Writer) error {
 			return fmt.Errorf("flush sheet %q: %w", sheet.writer.Sheet, err)
 		}
 	}
-	if err := w.file.Write(output); err != nil {
+	// By default excelize assembles the whole file in memory before it writes any of it.
+	w.file.SetZipWriter(func(io.Writer) excelize.ZipWriter { return zip.NewWriter(output) })
+	if err := w.file.Write(io.Discard); err != nil {
 		return fmt.Errorf("write workbook: %w", err)
 	}
 	return nil
