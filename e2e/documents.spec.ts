@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
@@ -81,9 +81,34 @@ test('a text file named .pdf is refused and the input is kept', async ({ page, p
 
 test('a file above 20 MB is refused as soon as it is chosen', async ({ page, plant }) => {
   await openLibrary(page, plant.technician);
-  await fillUploadForm(page, 'scan.pdf', Buffer.alloc(20 * 1024 * 1024 + 1));
+  // Playwright sends a buffer through the page, which is too slow at this size.
+  const filePath = test.info().outputPath('scan.pdf');
+  await writeFile(filePath, Buffer.alloc(20 * 1024 * 1024 + 1));
+  await getButton(page, 'Add document').tap();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose file').tap();
+  await (await fileChooser).setFiles(filePath);
 
   await expect(getText(page, 'This file is larger than 20 MB')).toBeVisible();
+});
+
+test('a cancelled upload can be sent again', async ({ page, plant }) => {
+  await openLibrary(page, plant.technician);
+  await fillUploadForm(page, 'Course.pdf', firstPdf);
+  let isFirstRequest = true;
+  await page.route('**/documents', async route => {
+    if (!isFirstRequest) {
+      await route.continue();
+    }
+    isFirstRequest = false;
+  });
+  const firstRequest = page.waitForRequest('**/documents');
+  await getButton(page, 'Upload').tap();
+  await firstRequest;
+  await getButton(page, 'Cancel upload').tap();
+  await getButton(page, 'Upload').tap();
+
+  await expect(getDocumentRows(page)).toHaveText([/Course/]);
 });
 
 test('an upload from a PPE file belongs to that employee', async ({ page, plant }) => {

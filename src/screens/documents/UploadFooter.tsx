@@ -12,8 +12,9 @@ interface UploadFooterProps {
 
 export function UploadFooter({ progress, onSubmit, onCancel }: UploadFooterProps) {
   const { t } = useTranslation('documents');
+  // Without the key, Cancel would reuse this Button, which ignores presses until `onSubmit` settles.
   if (progress === null) {
-    return <Button icon="tray-arrow-up" label={t('form.upload')} onPress={onSubmit} />;
+    return <Button key="upload" icon="tray-arrow-up" label={t('form.upload')} onPress={onSubmit} />;
   }
   // Cancel is above the position of Upload, so that a double tap does not cancel.
   return (

@@ -13,7 +13,7 @@ export const documents = {
     scanned_paper_file: 'Scanned paper file',
     other: 'Other',
   },
-  ownerKinds: { company: 'Company', unit: 'Unit', employee: 'Employee', ppe_item: 'PPE item' },
+  ownerKinds: { company: 'Company', unit: 'Unit', employee: 'Employee', ppe_item: 'Item' },
   status: {
     archived: 'Archived',
     expired: 'Expired',
