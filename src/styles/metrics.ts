@@ -39,7 +39,7 @@ export const sizes = {
   tile: 40,
   avatar: { medium: 40, header: 44, large: 56, hero: 104 },
   actionTile: { height: 48, minWidth: 50 },
-  dateFieldMinWidth: 170,
+  dateFieldMinWidth: 156,
   countCardMinWidth: 130,
   stepperInput: 30,
   progressBar: 4,

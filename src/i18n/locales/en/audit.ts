@@ -1,5 +1,5 @@
 export const audit = {
-  connectionRequired: 'This needs a connection. Connect and try again.',
+  connectionRequired: 'Connect to the internet to see this.',
   outdatedList: 'This list may be incomplete or out of date.',
   unitSwitched: 'Switched to {{name}}',
   pdf: {

@@ -1,7 +1,7 @@
 import type { audit as english } from '../en/audit';
 
 export const audit: typeof english = {
-  connectionRequired: 'É preciso estar conectado. Conecte-se e tente de novo.',
+  connectionRequired: 'Conecte-se à internet para ver isto.',
   outdatedList: 'Esta lista pode estar incompleta ou desatualizada.',
   unitSwitched: 'Unidade alterada para {{name}}',
   pdf: {
