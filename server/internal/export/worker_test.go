@@ -183,3 +183,19 @@ func TestDeleteExpiredFiles_DeletesPartialFileWithoutLease(t *testing.T) {
 
 	assert.Empty(t, f.listStoredFiles())
 }
+
+// The test is serial because the worker takes the exports of every company.
+func TestRunWorker_BuildsQueuedExport(t *testing.T) {
+	server := apitest.NewSerialServer(t)
+	f := fixture{Company: server.CreateCompany(), t: t, server: server, service: server.NewExportService()}
+	exportID := f.QueueExport(apitest.NewExportInput()).ID
+	ctx, cancel := context.WithCancel(t.Context())
+	var worker sync.WaitGroup
+	defer worker.Wait()
+	defer cancel()
+
+	worker.Go(func() { f.service.RunWorker(ctx) })
+
+	require.Eventually(t, func() bool { return f.getExport(exportID).State == apitypes.AuditExportStateCompleted },
+		time.Minute, 100*time.Millisecond)
+}
