@@ -51,6 +51,11 @@ const (
 	terminationDate = `(SELECT MAX(effective_date) FROM status_changes FORCE INDEX (status_changes_timeline)
 		WHERE company_id = line.company_id AND employee_id = line.employee_id AND state = 'applied' AND to_status = 'terminated')`
 
+	wasEmployedOnDueDate = `COALESCE((SELECT to_status FROM status_changes FORCE INDEX (status_changes_timeline)
+		WHERE company_id = line.company_id AND employee_id = line.employee_id AND state = 'applied'
+			AND effective_date <= line.due_replace_date
+		ORDER BY effective_date DESC, change_sequence DESC LIMIT 1), 'active') <> 'terminated'`
+
 	isDeliveredInPeriod = "line.delivered_at >= @startTime AND line.delivered_at < @endTime AND line.state <> 'voided'"
 )
 
@@ -68,8 +73,9 @@ func buildRules(scope Scope, now time.Time) map[apitypes.ComplianceFindingKind]r
 		},
 		// A voided line has no closed_at, since its returns are voided first.
 		apitypes.ComplianceFindingKindLateReplacement: {
-			source: fromLines + " AND line.closed_at >= @startTime AND line.closed_at < @endTime AND line.due_replace_date < " + closingDate,
-			id:     "line.id", date: "line.due_replace_date",
+			source: fromLines + " AND line.closed_at >= @startTime AND line.closed_at < @endTime AND line.due_replace_date < " + closingDate +
+				" AND " + wasEmployedOnDueDate,
+			id: "line.id", date: "line.due_replace_date",
 			table: lineTable, columns: lineColumns + ", DATEDIFF(" + closingDate + ", line.due_replace_date) AS late_day_count",
 		},
 		apitypes.ComplianceFindingKindUnconfirmedDelivery: buildDeliveryRule(scope, apitypes.ConfirmStatePending, now),
@@ -90,7 +96,8 @@ func buildRules(scope Scope, now time.Time) map[apitypes.ComplianceFindingKind]r
 		},
 		apitypes.ComplianceFindingKindExpiredDocument: {
 			source: `FROM documents document WHERE document.company_id = @companyID AND NOT document.archived
-				AND document.expiry_date < @today AND ` + buildDocumentFilter(scope),
+				AND document.expiry_date < @today AND ` + buildDocumentFilter(scope) +
+				" AND (document.employee_id IS NULL OR document.employee_id NOT IN " + terminatedEmployeeIDs + ")",
 			id: "document.id", date: "document.expiry_date",
 			table:   "documents document",
 			columns: "document.employee_id, document.ppe_item_id, document.id AS document_id, document.title AS subject",

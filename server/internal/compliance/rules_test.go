@@ -52,6 +52,24 @@ func TestLateReplacement_CountsDaysInTheCompanyTimeZone(t *testing.T) {
 	assert.Equal(t, new(3), findings[0].LateDayCount)
 }
 
+func TestLateReplacement_ExcludesLineThatFellDueAfterTermination(t *testing.T) {
+	f := newFixture(t)
+	line := f.deliverGloves("2027-02-01T15:00:00Z").Lines[0]
+	f.CreateStatusChange(f.employeeID, "terminated", "2027-02-05")
+	f.CreateReturn(line.ID, 1)
+
+	assert.Empty(t, f.listFindings("late_replacement"))
+}
+
+func TestUnconfirmedDelivery_IncludesEmployeeWhoLeftTheUnitLater(t *testing.T) {
+	f := newFixture(t)
+	f.deliverGloves("2027-02-01T15:00:00Z")
+	f.UpdateEmployee(f.GetPpeFile(f.employeeID).Employee, object{"unitId": f.CreateUnit("Plant 2")})
+	f.scope = object{"unitIds": []string{f.UnitID}, "fromDate": "2027-02-01", "toDate": "2027-02-28"}
+
+	assert.Len(t, f.listFindings("unconfirmed_delivery"), 1)
+}
+
 func TestLateReplacement_ExcludesLineClosedOutsideThePeriod(t *testing.T) {
 	f := newFixture(t)
 	f.deliver("2026-12-20T15:00:00Z", apitest.NewReplacementInput(f.deliverGloves("2026-12-01T15:00:00Z").Lines[0]))
@@ -127,8 +145,9 @@ func TestMissingCertificate_ReadsTheCertificateOfTheLine(t *testing.T) {
 func TestExpiredDocument_ExcludesArchivedValidAndOutOfScopeDocuments(t *testing.T) {
 	f := newFixture(t)
 	expiryDate, otherUnitID := parseDate(t, "2027-02-28"), f.CreateUnit("Plant 2")
-	maria := f.CreateEmployee("Maria")
-	f.UpdateEmployee(maria, object{"unitId": otherUnitID}).RequireStatus(http.StatusOK)
+	maria := apitest.Decode[apitypes.Employee](f.Admin.Post(f.Path+"/employees", object{
+		"name": "Maria", "registrationNo": "2", "jobTitle": "Welder", "unitId": otherUnitID, "hireDate": "2020-01-01",
+	}), http.StatusCreated)
 	for _, document := range []model.Document{
 		{Title: "Company", OwnerKind: "company", ExpiryDate: expiryDate},
 		{Title: "Unit", OwnerKind: "unit", UnitID: &f.UnitID, ExpiryDate: expiryDate},

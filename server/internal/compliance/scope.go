@@ -29,6 +29,10 @@ const (
 		WHERE status_change.company_id = employee.company_id AND status_change.employee_id = employee.id
 			AND status_change.state = 'applied'`
 
+	// An employee who left a selected unit after the start of the period still belongs to it.
+	isInSelectedUnit = `(employee.unit_id IN @unitIDs OR employee.id IN (SELECT employee_id FROM assignment_changes
+		WHERE company_id = @companyID AND from_unit_id IN @unitIDs AND recorded_at >= @startTime))`
+
 	// A rehire within the period is a record too.
 	hasRecord = `EXISTS (SELECT 1 ` + fromStatusChanges + ` AND status_change.effective_date BETWEEN @fromDate AND @toDate LIMIT 1)
 		OR (SELECT 1 FROM deliveries delivery
@@ -49,7 +53,7 @@ const (
 // Units nor Employee it selects the whole company.
 type Scope struct {
 	Company model.Company
-	// Units is ordered by name. An employee belongs to their current unit.
+	// Units is ordered by name.
 	Units    []model.Unit
 	Employee *model.Employee
 	// FromDate and ToDate are inclusive.
@@ -113,7 +117,7 @@ func (s Scope) SelectEmployees(db *gorm.DB) *gorm.DB {
 		return query.Where("employee.id = ?", s.Employee.ID)
 	}
 	if len(s.Units) > 0 {
-		query = query.Where("employee.unit_id IN ?", s.GetUnitIDs())
+		query = query.Where(isInSelectedUnit, s.getArguments())
 	}
 	return query.Where("("+wasEmployed+") OR "+hasRecord+" OR "+hasLineInUse, s.getArguments())
 }
@@ -125,7 +129,7 @@ func (s Scope) getEmployeeFilter(column string) string {
 	case s.Employee != nil:
 		return column + " = @employeeID"
 	case len(s.Units) > 0:
-		return column + " IN (SELECT id FROM employees WHERE company_id = @companyID AND unit_id IN @unitIDs)"
+		return column + " IN (SELECT employee.id FROM employees employee WHERE employee.company_id = @companyID AND " + isInSelectedUnit + ")"
 	default:
 		return "TRUE"
 	}

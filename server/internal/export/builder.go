@@ -52,6 +52,7 @@ type builder struct {
 	// Each of these is set by one step for a later one.
 	deliveredItemIDs map[string]bool
 	missingPaths     []string
+	alteredPaths     []string
 	head             model.AuditHead
 
 	progressPercent                  *atomic.Int32

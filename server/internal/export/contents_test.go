@@ -113,6 +113,27 @@ func TestArchive_ReadmeNamesMissingDocumentFile(t *testing.T) {
 	assert.Contains(t, string(files["README.txt"]), "not found on the server:\nDocuments/Company/Risks - v1.pdf")
 }
 
+func TestArchive_ReadmeNamesAlteredDocumentFile(t *testing.T) {
+	f := newFixture(t)
+	f.CreateDocument(object{"title": "Risks"})
+	paths, err := filepath.Glob(filepath.Join(f.server.FilesDirectory, f.ID, "*", "*"))
+	require.NoError(t, err)
+	require.NoError(t, os.WriteFile(paths[0], []byte("%PDF-1.4 swapped"), 0o600))
+
+	files := f.buildArchive(apitest.NewExportInput())
+
+	assert.Contains(t, string(files["README.txt"]), "that were uploaded:\nDocuments/Company/Risks - v1.pdf")
+}
+
+func TestWorkbook_IncludesEarlierLineThatWasStillHeld(t *testing.T) {
+	f := newFixture(t)
+	f.deliverAt(f.CreateEmployee("João").ID, f.CreateItem().ID, "2026-06-10T12:00:00Z")
+
+	files := f.buildArchive(apitest.NewExportInput())
+
+	assert.Equal(t, []string{"2026-06-10"}, f.readColumn(files, "Deliveries", "Delivered"))
+}
+
 func TestWorkbook_AppliesPeriodInCompanyTimeZone(t *testing.T) {
 	f := newFixture(t)
 	employeeID, itemID := f.CreateEmployee("João").ID, f.CreateItem().ID

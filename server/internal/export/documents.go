@@ -2,6 +2,8 @@ package export
 
 import (
 	"context"
+	"crypto/sha256"
+	"encoding/hex"
 	"errors"
 	"fmt"
 	"io"
@@ -77,7 +79,7 @@ func (b *builder) getDocumentOwner(document model.Document, itemNames map[string
 	}
 }
 
-// addDocumentVersion leaves a missing file to the README, so that one lost file does not prevent
+// addDocumentVersion leaves a missing or altered file to the README, so that one lost file does not prevent
 // every export of the company.
 func (b *builder) addDocumentVersion(ctx context.Context, stem string, version model.DocumentVersion) error {
 	if err := ctx.Err(); err != nil {
@@ -93,7 +95,11 @@ func (b *builder) addDocumentVersion(ctx context.Context, stem string, version m
 	}
 	defer file.Close()
 	return b.archive.addFile(stem, version.GetExtension(), func(output io.Writer) error {
-		_, err := io.Copy(output, file)
+		digest := sha256.New()
+		_, err := io.Copy(io.MultiWriter(output, digest), file)
+		if hex.EncodeToString(digest.Sum(nil)) != version.FileHash {
+			b.alteredPaths = append(b.alteredPaths, stem+version.GetExtension())
+		}
 		return err
 	})
 }

@@ -16,7 +16,7 @@ func (b *builder) addReadme(context.Context) error {
 		"SummaryName": b.translate("export_summary_name"), "WorkbookName": b.translate("export_workbook_name"),
 		"EmployeesName": b.translate("export_employees_directory"), "DocumentsName": b.translate("export_documents_directory"),
 		"AuditLogName": b.translate("export_audit_log_name"), "ManifestName": manifestStem,
-		"MissingPaths": strings.Join(b.missingPaths, "\n"),
+		"MissingPaths": strings.Join(b.missingPaths, "\n"), "AlteredPaths": strings.Join(b.alteredPaths, "\n"),
 	}
 	reasonsID, chainID := "export_readme_without_reasons", "export_readme_partial_chain"
 	if b.includeStatusReasons {
@@ -28,6 +28,9 @@ func (b *builder) addReadme(context.Context) error {
 	messageIDs := []string{"export_readme_header", "export_readme_contents", reasonsID}
 	if len(b.missingPaths) > 0 {
 		messageIDs = append(messageIDs, "export_readme_missing_files")
+	}
+	if len(b.alteredPaths) > 0 {
+		messageIDs = append(messageIDs, "export_readme_altered_files")
 	}
 	messageIDs = append(messageIDs, "export_readme_manifest", "export_readme_audit_log", chainID, "export_readme_limits")
 	paragraphs := make([]string, len(messageIDs))

@@ -102,9 +102,10 @@ func (b *builder) loadRecords(employeeIDs []string) (recordBatch, error) {
 			STRAIGHT_JOIN delivery_lines line FORCE INDEX (delivery_lines_delivery)
 				ON line.company_id = delivery.company_id AND line.delivery_id = delivery.id AND line.revision = delivery.revision
 			STRAIGHT_JOIN users ON users.id = delivery.by_user_id
-			WHERE delivery.company_id = ? AND delivery.employee_id IN ? AND delivery.delivered_at >= ? AND delivery.delivered_at < ?
+			WHERE delivery.company_id = ? AND delivery.employee_id IN ? AND delivery.delivered_at < ?
+				AND (delivery.delivered_at >= ? OR line.state = 'in_use' OR line.closed_at >= ?)
 			ORDER BY delivery.delivered_at, delivery.id, line.line_index`,
-			companyID, employeeIDs, scope.StartTime, scope.EndTime).Scan(&lines).Error,
+			companyID, employeeIDs, scope.EndTime, scope.StartTime, scope.StartTime).Scan(&lines).Error,
 		b.db.Raw(`SELECT ppe_return.*, users.name AS user_name
 			FROM ppe_returns ppe_return STRAIGHT_JOIN users ON users.id = ppe_return.by_user_id
 			WHERE ppe_return.company_id = ? AND ppe_return.employee_id IN ? AND returned_at >= ? AND returned_at < ?

@@ -55,7 +55,7 @@ func (r *renderer) buildStateCell(delivery model.Delivery, line model.DeliveryLi
 	switch {
 	case r.Employee.Status == apitypes.EmployeeStatusTerminated && !r.records.disposableItemIDs[line.PpeItemID]:
 		cell = pdf.Cell{pdf.Badge{Label: r.getLabel("line_not_returned"), Tone: pdf.ToneDanger}}
-	case r.Employee.Status == apitypes.EmployeeStatusActive && isOverdue:
+	case r.Employee.Status != apitypes.EmployeeStatusTerminated && isOverdue:
 		cell = append(cell, pdf.Badge{Label: r.getLabel("line_overdue"), Tone: pdf.ToneDanger})
 	}
 	if line.RemainingQuantity < line.Quantity {

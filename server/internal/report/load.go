@@ -10,6 +10,10 @@ import (
 	"gearproof/server/internal/model"
 )
 
+const hasLineHeldInPeriod = `(SELECT 1 FROM delivery_lines line
+	WHERE line.company_id = deliveries.company_id AND line.delivery_id = deliveries.id
+		AND (line.state = 'in_use' OR line.closed_at >= @startTime) LIMIT 1) IS NOT NULL`
+
 // Period is an inclusive range of dates in the company's time zone. A nil bound is open.
 type Period struct {
 	From, To *civil.Date
@@ -40,8 +44,8 @@ type relatedRecords struct {
 }
 
 // LoadPpeFiles returns the PPE file of each of employees, in their order and in at most nine
-// queries. period selects deliveries by their date and status changes by their effective date;
-// lines keep their current state and all their returns. The caller checks permissions.
+// queries. period selects the deliveries made in it or still held at its start, and status changes
+// by their effective date; lines keep their current state and all their returns. The caller checks permissions.
 func LoadPpeFiles(db *gorm.DB, company model.Company, employees []model.Employee, period Period) ([]PpeFile, error) {
 	files := make([]PpeFile, len(employees))
 	if len(employees) == 0 {
@@ -49,7 +53,8 @@ func LoadPpeFiles(db *gorm.DB, company model.Company, employees []model.Employee
 	}
 	deliveryQuery, statusQuery := filterByEmployees(db, company.ID, employees), filterByEmployees(db, company.ID, employees)
 	if period.From != nil {
-		deliveryQuery = deliveryQuery.Where("delivered_at >= ?", period.From.GetStartTime(company.GetLocation()))
+		deliveryQuery = deliveryQuery.Where("delivered_at >= @startTime OR "+hasLineHeldInPeriod,
+			map[string]any{"startTime": period.From.GetStartTime(company.GetLocation())})
 		statusQuery = statusQuery.Where("effective_date >= ?", *period.From)
 	}
 	if period.To != nil {

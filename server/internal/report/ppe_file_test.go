@@ -34,7 +34,7 @@ func TestGetPpeFilePdf_ListsLinesWithStatesAndConfirmations(t *testing.T) {
 	text := f.readPpeFile()
 
 	assert.Contains(t, text, "1 Mar 2027 Gloves M 12345 L7 1 31 Mar 2027 Replaced Replaced 1 on 1 Mar 2027 Reason: worn")
-	assert.Contains(t, text, "Confirmed On site · 1 Mar 2027, 22:30 Location -23.50000, -46.60000 Acknowledgement version 1")
+	assert.Contains(t, text, "Confirmed On site · 1 Mar 2027, 22:30 Recording location -23.50000, -46.60000 Acknowledgement version 1")
 	assert.Contains(t, text, "Replaces Gloves M 12345 – 1 31 Mar 2027 In use – Confirmed")
 	assert.Contains(t, text, "In use – Pending confirmation Location not captured Acknowledgement version 1 Not signed")
 }
@@ -171,13 +171,16 @@ func TestGetDeliveryReceiptPdf_PrintsOneDeliveryWithItsJobTitle(t *testing.T) {
 	assert.NotContains(t, text, "Boots")
 }
 
-func TestLoadPpeFiles_LimitsDeliveriesToLocalDatesOfPeriod(t *testing.T) {
+func TestLoadPpeFiles_SelectsLinesDeliveredOrHeldInPeriod(t *testing.T) {
 	f := newFixture(t)
 	for lot, deliveredAt := range map[string]string{
 		"before": "2027-02-01T02:59:59Z", "first": "2027-02-01T03:00:00Z", "last": "2027-03-01T02:59:59Z", "after": "2027-03-01T03:00:00Z",
 	} {
 		f.createDelivery(object{"deliveredAt": deliveredAt, "lines": []object{f.newLine(object{"lot": "#" + lot})}})
 	}
+	closed := f.createDelivery(object{"deliveredAt": "2027-01-10T12:00:00Z", "lines": []object{f.newLine(object{"lot": "#closed"})}})
+	earlyReturn := apitest.Merge(f.server.NewReturnInput(closed.Lines[0].ID, closed.Lines[0].Quantity), object{"returnedAt": "2027-02-01T02:59:59Z"})
+	f.Admin.Post(f.Path+"/returns", earlyReturn).RequireStatus(http.StatusCreated)
 	var company model.Company
 	require.NoError(t, f.server.DB.Where("id = ?", f.ID).Take(&company).Error)
 	from, err := civil.ParseDate("2027-02-01")
@@ -191,5 +194,5 @@ func TestLoadPpeFiles_LimitsDeliveriesToLocalDatesOfPeriod(t *testing.T) {
 	require.NoError(t, err)
 	text := pdftest.ReadText(t, rendered.Content)
 	assert.Contains(t, text, "From 1 Feb 2027 until 28 Feb 2027")
-	assert.Regexp(t, "^[^#]+#first[^#]+#last[^#]+$", text)
+	assert.Regexp(t, "^[^#]+#before[^#]+#first[^#]+#last[^#]+$", text)
 }
