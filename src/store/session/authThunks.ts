@@ -17,6 +17,8 @@ import { endSession, startSession } from './session';
 /** Resumes the stored session without a request, or signs out. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
+    // Each download is a new file, and those of earlier runs are no longer referenced.
+    services.fileDownloader.deleteDownloads().catch(console.warn);
     try {
       const [user, tokens] = await Promise.all([
         createUserStorage(services.keyValueStore).loadUser(),
