@@ -111,11 +111,11 @@ func (r *renderer) describeHandover(delivery model.Delivery) string {
 }
 
 func (r *renderer) addStatusHistory(includeReasons bool) {
-	r.document.AddHeading(r.getLabel("status_history"))
 	if len(r.statusChanges) == 0 {
-		r.document.AddCard(newBody(r.getLabel("no_status_changes")))
+		r.document.AddElements(newCaption(r.getLabel("no_status_changes")))
 		return
 	}
+	r.document.AddHeading(r.getLabel("status_history"))
 	columns := []pdf.Column{
 		r.newColumn("effective_date", 1), r.newColumn("status_change", 2), r.newColumn("state", 2), r.newColumn("recorded_by", 2),
 	}

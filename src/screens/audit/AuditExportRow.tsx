@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { selectTimeZone, useAppSelector } from '../../store';
 import { spacing, type Tone } from '../../styles';
 import { joinDetails } from '../../utils/joinDetails';
-import { useFileDescription } from '../documents/useFileDescription';
+import { useFileDescription } from '../../components/documents/useFileDescription';
 import type { AuditExportDownload } from './useAuditExportSharing';
 
 const STATE_TONES: Record<AuditExportState, Tone> = {

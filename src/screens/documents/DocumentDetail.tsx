@@ -23,9 +23,9 @@ import { spacing } from '../../styles';
 import { joinDetails } from '../../utils/joinDetails';
 import { ArchiveTile } from './ArchiveTile';
 import { DocumentPreview } from './DocumentPreview';
-import { getVersionFile } from './getVersionFile';
+import { getVersionFile } from '../../components/documents/getVersionFile';
 import { useCompanyId } from './useCompanyId';
-import { useFileDescription } from './useFileDescription';
+import { useFileDescription } from '../../components/documents/useFileDescription';
 import { useFileViewing } from './useFileViewing';
 
 interface DocumentDetailProps {

@@ -18,7 +18,7 @@ import { MAX_DOCUMENT_MEGABYTE_COUNT } from '../../domain/documents';
 import type { PickedFile } from '../../services/FilePicker';
 import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, sizes, spacing } from '../../styles';
-import { useFileDescription } from './useFileDescription';
+import { useFileDescription } from '../../components/documents/useFileDescription';
 
 interface FileFieldProps {
   value: PickedFile | null;
