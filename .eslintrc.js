@@ -49,7 +49,15 @@ const COLOR_PATTERN = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android', 'ios', 'server', 'build', 'coverage', 'test-results'],
+  ignorePatterns: [
+    'android',
+    'ios',
+    'server',
+    'build',
+    'coverage',
+    'test-results',
+    'src/store/api/generatedApi.ts',
+  ],
   reportUnusedDisableDirectives: true,
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [

@@ -10,7 +10,9 @@ CREATE TABLE report_verifications (
   head_sequence BIGINT NOT NULL,
   head_hash CHAR(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   issued_at DATETIME(3) NOT NULL,
-  PRIMARY KEY (code)
+  PRIMARY KEY (company_id, code),
+  -- A visit knows only the code, whose 128 random bits need no constraint to be unique.
+  KEY report_verifications_code (code)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- +goose Down

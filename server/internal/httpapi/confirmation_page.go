@@ -3,8 +3,8 @@ package httpapi
 import (
 	"github.com/gofiber/fiber/v3"
 
-	"gearproof/server/internal/publicpage"
 	"gearproof/server/internal/delivery"
+	"gearproof/server/internal/publicpage"
 )
 
 // registerConfirmationPage serves the page of a confirmation link, whose token is its only

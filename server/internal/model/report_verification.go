@@ -5,7 +5,7 @@ import "time"
 // ReportVerification is the public record of an issued PDF. It holds no personal data.
 type ReportVerification struct {
 	Code        string `gorm:"primaryKey"`
-	CompanyID   string
+	CompanyID   string `gorm:"primaryKey"`
 	CompanyName string
 	// FileHash is the SHA-256 of the PDF, and empty until it is rendered.
 	FileHash     string
