@@ -9,7 +9,7 @@ for (const [variant, options] of Object.entries(DISPLAY_VARIANTS)) {
     test('list', async ({ page, saveScreenshot }) => {
       await signInToUnit(page, adminLogin);
       await page.getByRole('tab').nth(2).tap();
-      await expect(page.getByTestId('due-line-row').first()).toBeInViewport();
+      await expect(page.getByTestId('due-line-row').first()).toBeVisible();
       await saveScreenshot(`alerts-${variant}`);
     });
   });
